@@ -1,0 +1,38 @@
+import { checklists } from './library';
+import doseGroupList from './doseGroups.json';
+import release from './version.json';
+import type { Checklist, DoseGroup, Item } from './schema';
+
+export { checklists };
+export const CONTENT_VERSION: string = release.contentVersion;
+export const CARDIAC_ARREST_ID = 'maternal-cardiac-arrest';
+
+const checklistsById = new Map(checklists.map(entry => [entry.id, entry]));
+const doseGroups: DoseGroup[] = doseGroupList;
+
+export const findChecklist = (checklistId: string): Checklist | undefined =>
+  checklistsById.get(checklistId);
+
+/** For ids from the content or a route. A stored id may be unknown: use findChecklist. */
+export const getChecklist = (checklistId: string): Checklist => {
+  const checklist = findChecklist(checklistId);
+  if (!checklist) {
+    throw new Error(`checklistId '${checklistId}' is not in the content`);
+  }
+  return checklist;
+};
+
+export const listItems = (checklist: Checklist): Item[] =>
+  checklist.sections.flatMap((section): Item[] => section.items);
+
+export const findItem = (
+  checklistId: string,
+  itemId: string,
+): Item | undefined => {
+  const checklist = findChecklist(checklistId);
+  return checklist && listItems(checklist).find(item => item.id === itemId);
+};
+
+export const findDoseGroup = (
+  doseGroupId: string | undefined,
+): DoseGroup | undefined => doseGroups.find(group => group.id === doseGroupId);
