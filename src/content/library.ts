@@ -1,4 +1,5 @@
 import acuteHeartFailure from './checklists/acute-heart-failure.json';
+import amnioticFluidEmbolism from './checklists/amniotic-fluid-embolism.json';
 import anaphylaxis from './checklists/anaphylaxis.json';
 import cordProlapse from './checklists/cord-prolapse.json';
 import diabeticKetoacidosis from './checklists/diabetic-ketoacidosis.json';
@@ -40,6 +41,7 @@ const checklistFiles: Pick<Checklist, 'id'>[] = [
   eclampsia,
   massiveTransfusion,
   maternalCardiacArrest,
+  amnioticFluidEmbolism,
   cordProlapse,
   uterineRupture,
   uterineInversion,

@@ -66,9 +66,12 @@ const medicationItemSchema = v.strictObject({
   medication: medicationSchema,
 });
 
-const createSectionSchema = <Kind extends string, Item extends v.GenericSchema>(
+const createSectionSchema = <
+  Kind extends string,
+  ItemSchema extends v.GenericSchema,
+>(
   kind: Kind,
-  itemSchema: Item,
+  itemSchema: ItemSchema,
 ) =>
   v.strictObject({
     id: idSchema,

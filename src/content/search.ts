@@ -46,6 +46,7 @@ const createIndex = (): MiniSearch => {
     searchOptions: {
       fields: WORD_FIELDS,
       boost: { title: 4, leadingKeywords: 3, summary: 0.5, drugs: 0.2 },
+      boostDocument: id => (getChecklist(id).category === 'common' ? 2 : 1),
       combineWith: 'AND',
     },
   });
@@ -58,8 +59,13 @@ let cachedIndex: MiniSearch | undefined;
 /** The index is built on the first search, so that launch does not pay for it. */
 const getIndex = (): MiniSearch => (cachedIndex ??= createIndex());
 
-const allowEdits = (editsPerCharacter: number) => (word: string) =>
-  word.length >= MINIMUM_FUZZY_LENGTH && editsPerCharacter;
+const allowEdits = (editsPerCharacter: number) => (word: string) => {
+  if (word.length < MINIMUM_FUZZY_LENGTH) {
+    return false;
+  }
+  // Two edits would turn "hypoglycemia" into its opposite.
+  return word.startsWith('hypo') ? 1 : editsPerCharacter;
+};
 
 /** From strict to lenient. The first that finds anything gives the results. */
 const STRATEGIES: SearchOptions[] = [
