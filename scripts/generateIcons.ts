@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
+import { lightColors } from '../src/styles/colors';
 
 const MARK_PATH = 'src/assets/brand/mark.svg';
 const IOS_ICON_PATH =
@@ -9,9 +10,7 @@ const IOS_ICON_PATH =
 const ANDROID_RESOURCE_DIRECTORY = 'android/app/src/main/res';
 const SPLASH_OUTPUT_DIRECTORY = 'build/splash';
 
-const TEAL = '#0F7577';
-const DARK_TEAL = '#0E3C47';
-const WHITE = '#FFFFFF';
+const { brand, brandDark, onBrand } = lightColors;
 
 const ANDROID_DENSITY_SCALES = {
   mdpi: 1,
@@ -28,8 +27,8 @@ const SPLASH_LOGO_SIZE_DP = 112;
 const createSvg = (...layers: string[]): string =>
   `<svg xmlns="http://www.w3.org/2000/svg" width="1024" height="1024" viewBox="0 0 100 100">
     <linearGradient id="brand" x2="0.4" y2="1">
-      <stop stop-color="${TEAL}"/>
-      <stop offset="1" stop-color="${DARK_TEAL}"/>
+      <stop stop-color="${brand}"/>
+      <stop offset="1" stop-color="${brandDark}"/>
     </linearGradient>
     ${layers.join('')}
   </svg>`;
@@ -47,7 +46,10 @@ const drawMark = (color: string, size: number): string => {
 
 // The App Store rejects an icon with an alpha channel; iOS rounds the corners.
 const writeIosIcon = async (): Promise<void> => {
-  const svg = createSvg(drawBackground('url(#brand)', 0), drawMark(WHITE, 82));
+  const svg = createSvg(
+    drawBackground('url(#brand)', 0),
+    drawMark(onBrand, 82),
+  );
   await sharp(Buffer.from(svg)).removeAlpha().toFile(IOS_ICON_PATH);
 };
 
@@ -72,7 +74,7 @@ const writeAndroidIcons = async (): Promise<void> => {
   await writeAndroidIcon(
     'ic_launcher',
     LEGACY_ICON_SIZE_DP,
-    createSvg(drawBackground('url(#brand)', 22), drawMark(WHITE, 82)),
+    createSvg(drawBackground('url(#brand)', 22), drawMark(onBrand, 82)),
   );
   await writeAndroidIcon(
     'ic_launcher_background',
@@ -83,7 +85,7 @@ const writeAndroidIcons = async (): Promise<void> => {
   await writeAndroidIcon(
     'ic_launcher_foreground',
     ADAPTIVE_ICON_SIZE_DP,
-    createSvg(drawMark(WHITE, 52)),
+    createSvg(drawMark(onBrand, 52)),
   );
 };
 
@@ -92,7 +94,7 @@ const writeSplashScreens = (): void => {
   mkdirSync(SPLASH_OUTPUT_DIRECTORY, { recursive: true });
   writeFileSync(
     logoPath,
-    createSvg(drawBackground(WHITE, 24), drawMark(TEAL, 88)),
+    createSvg(drawBackground(onBrand, 24), drawMark(brand, 88)),
   );
   execFileSync(
     'react-native-bootsplash',
@@ -100,7 +102,7 @@ const writeSplashScreens = (): void => {
       'generate',
       logoPath,
       '--platforms=android,ios',
-      `--background=${DARK_TEAL}`,
+      `--background=${brandDark}`,
       `--logo-width=${SPLASH_LOGO_SIZE_DP}`,
       `--assets-output=${SPLASH_OUTPUT_DIRECTORY}`,
     ],

@@ -1,6 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { XMLParser } from 'fast-xml-parser';
 import { displayName, name as moduleName } from '../../app.json';
+import { darkColors, lightColors } from '../../src/styles/colors';
 
 const readText = filePath => readFileSync(`android/${filePath}`, 'utf8');
 const readXml = filePath =>
@@ -66,6 +67,18 @@ test('takes cleartext from the placeholder that only debug builds enable', () =>
 test('rotates without recreating the activity', () => {
   expect(application.activity.screenOrientation).toBeUndefined();
   expect(application.activity.configChanges).toContain('orientation');
+});
+
+test.each([
+  ['values', lightColors],
+  ['values-night', darkColors],
+])('%s has the colors of the app theme', (directory, colors) => {
+  expect(readXml(`res/${directory}/colors.xml`).resources.color).toEqual(
+    expect.arrayContaining([
+      { name: 'background', '#text': colors.background },
+      { name: 'primary', '#text': colors.primary },
+    ]),
+  );
 });
 
 test('draws edge to edge', () => {
