@@ -1,0 +1,1 @@
+"""The shared phone book API of OB Steady."""

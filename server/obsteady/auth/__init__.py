@@ -1,0 +1,1 @@
+"""Institution accounts, sign-in and sessions."""

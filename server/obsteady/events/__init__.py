@@ -1,0 +1,1 @@
+"""Live updates: PostgreSQL notifications relayed to WebSocket clients."""

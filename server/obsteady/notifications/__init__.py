@@ -1,0 +1,1 @@
+"""Change notices, sent by mail to the account holder."""

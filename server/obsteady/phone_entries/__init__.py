@@ -1,0 +1,1 @@
+"""Shared phone entries and their history."""
