@@ -17,6 +17,7 @@ from obsteady.errors import register_error_handlers
 from obsteady.events.listener import relay_events
 from obsteady.events.router import router as events_router
 from obsteady.events.subscriptions import SubscriptionRegistry
+from obsteady.imports.router import router as imports_router
 from obsteady.jobs import create_scheduler
 from obsteady.phone_entries.router import router as phone_entries_router
 from obsteady.schemas import ApiModel
@@ -63,6 +64,7 @@ def build_api() -> FastAPI:
     app.add_middleware(BodyLimitMiddleware)
     register_error_handlers(app)
     app.include_router(phone_entries_router)
+    app.include_router(imports_router)
     app.include_router(events_router)
     app.include_router(auth_router)
     app.add_api_route("/health", get_health, tags=["health"])

@@ -1,0 +1,1 @@
+"""Import of a phone list from a CSV or XLSX file."""

@@ -1,0 +1,37 @@
+"""The text of one cell, independent of the file format."""
+
+import re
+import unicodedata
+from dataclasses import dataclass
+
+_PLACEHOLDER = re.compile(r"[-\u2010-\u2015]*|n/?a|none", re.IGNORECASE)
+_QUOTED_TEXT_LENGTH = 40
+
+
+@dataclass(frozen=True)
+class SheetRow:
+    """A row with at least one non-empty cell. `row_number` is the one a spreadsheet shows."""
+
+    row_number: int
+    cells: list[str]
+    struck_column_indexes: frozenset[int] = frozenset()
+
+
+def normalize_cell(text: str) -> str:
+    """Compose accents, remove NUL padding and collapse all whitespace to single spaces."""
+    return " ".join(unicodedata.normalize("NFC", text.replace("\0", "")).split())
+
+
+def is_placeholder(text: str) -> bool:
+    """Return whether `text` is empty or stands for an empty cell, such as "-" or "n/a"."""
+    return _PLACEHOLDER.fullmatch(text) is not None
+
+
+def extract_words(text: str) -> str:
+    """Return the lowercase words of `text`, joined by single spaces, for alias matching."""
+    return " ".join(re.findall(r"[^\W_]+", text.casefold()))
+
+
+def truncate_text(text: str) -> str:
+    """Shorten cell text to a length that a message or a preview row can show."""
+    return text if len(text) <= _QUOTED_TEXT_LENGTH else f"{text[:_QUOTED_TEXT_LENGTH]}…"
