@@ -16,7 +16,7 @@ const HERMESC_PATH = path.join(
 const formatSize = (byteCount: number): string =>
   `${(byteCount / BYTES_PER_MEGABYTE).toFixed(2)} MB (${byteCount} bytes)`;
 
-/** Builds with the flags of an Android release build and returns the bytecode path. */
+/** Builds with the flags of the native release builds and returns the bytecode path. */
 const buildBytecode = (platform: string): string => {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.js`);
   const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`);
@@ -27,7 +27,7 @@ const buildBytecode = (platform: string): string => {
       `--platform=${platform}`,
       '--entry-file=index.js',
       '--dev=false',
-      '--minify=false',
+      '--minify=true',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
     ],
