@@ -25,13 +25,24 @@ export const getChecklist = (checklistId: string): Checklist => {
 export const listItems = (checklist: Checklist): Item[] =>
   checklist.sections.flatMap((section): Item[] => section.items);
 
+const itemIndexes = new Map<string, Map<string, Item>>();
+
+/** Indexes a checklist on first use: every row looks up the item of every record. */
 export const findItem = (
   checklistId: string,
   itemId: string,
 ): Item | undefined => {
   const checklist = findChecklist(checklistId);
-  return checklist && listItems(checklist).find(item => item.id === itemId);
+  if (checklist && !itemIndexes.has(checklistId)) {
+    const entries = listItems(checklist).map(item => [item.id, item] as const);
+    itemIndexes.set(checklistId, new Map(entries));
+  }
+  return itemIndexes.get(checklistId)?.get(itemId);
 };
+
+/** Cardiac arrest is an escalation from every other maternal checklist. */
+export const offersArrest = ({ id, patientType }: Checklist): boolean =>
+  patientType === 'maternal' && id !== CARDIAC_ARREST_ID;
 
 export const findDoseGroup = (
   doseGroupId: string | undefined,

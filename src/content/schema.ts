@@ -94,6 +94,8 @@ const timerSchema = v.strictObject({
   startItemIds: v.array(idSchema),
   /** A check of any of these, at or after the timer's start, cancels it. */
   cancelItemIds: v.array(idSchema),
+  /** The start and cancel items that a tap on the timer offers. */
+  answerItemIds: idListSchema,
   ...provenanceEntries,
 });
 

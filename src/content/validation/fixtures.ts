@@ -29,6 +29,7 @@ const createChecklist = (id: string, icon: string, relatedId: string) =>
         durationSeconds: 90,
         startItemIds: [`${id}-call`],
         cancelItemIds: [`${id}-give`],
+        answerItemIds: [`${id}-give`],
         ...verified,
       },
     ],
