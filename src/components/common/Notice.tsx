@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '../../styles/colors';
+import { radii, spacing } from '../../styles/spacing';
+import { useColors } from '../../styles/theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+interface Props {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  /** Text buttons, shown below the message. */
+  children?: ReactNode;
+}
+
+export const Notice = ({
+  message,
+  tone = 'warning',
+  icon = tone === 'critical' ? 'alert-circle' : 'alert',
+  children,
+}: Props) => {
+  const backgroundColor = useColors()[`${tone}Container`];
+  return (
+    <View style={[styles.notice, { backgroundColor }]}>
+      <View style={styles.content}>
+        <View style={styles.icon}>
+          <Icon name={icon} color={tone} size={18} />
+        </View>
+        <AppText variant="secondary" color={tone} style={styles.message}>
+          {message}
+        </AppText>
+      </View>
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: { borderRadius: radii.control },
+  content: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+  },
+  icon: { paddingTop: 2 },
+  message: { flex: 1 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    marginTop: -spacing.sm,
+  },
+});

@@ -1,0 +1,19 @@
+import type { Ref } from 'react';
+import { ScrollView, type ScrollViewProps } from 'react-native';
+import { layoutStyles } from '../../styles/layout';
+
+interface Props extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
+}
+
+/** The scrolling body of a screen, in a centered column. */
+export const ScrollContent = ({
+  contentContainerStyle,
+  ...scrollViewProps
+}: Props) => (
+  <ScrollView
+    keyboardShouldPersistTaps="handled"
+    {...scrollViewProps}
+    contentContainerStyle={[layoutStyles.column, contentContainerStyle]}
+  />
+);

@@ -1,0 +1,72 @@
+import { StyleSheet } from 'react-native';
+import {
+  MD3DarkTheme,
+  MD3LightTheme,
+  useTheme,
+  type MD3Theme,
+} from 'react-native-paper';
+import { darkColors, lightColors, type Colors } from './colors';
+import { typography } from './typography';
+
+export type AppTheme = MD3Theme & { colors: Colors };
+
+const createTheme = (base: MD3Theme, colors: Colors): AppTheme => ({
+  ...base,
+  roundness: 8,
+  fonts: {
+    ...base.fonts,
+    default: typography.body,
+    headlineSmall: typography.title,
+    titleMedium: typography.rowTitle,
+    bodyLarge: typography.body,
+    bodyMedium: typography.secondary,
+    bodySmall: typography.secondary,
+    labelLarge: typography.button,
+    labelMedium: typography.label,
+    labelSmall: typography.caption,
+  },
+  colors: {
+    ...base.colors,
+    ...colors,
+    onPrimaryContainer: colors.primary,
+    secondaryContainer: colors.primaryContainer,
+    onSecondaryContainer: colors.primary,
+    onBackground: colors.text,
+    onSurface: colors.text,
+    surfaceVariant: colors.background,
+    onSurfaceVariant: colors.textSecondary,
+    outline: colors.textSecondary,
+    outlineVariant: colors.divider,
+    error: colors.critical,
+    errorContainer: colors.criticalContainer,
+    inverseSurface: colors.timerBackground,
+    inverseOnSurface: colors.onTimer,
+    inversePrimary: colors.timerAccent,
+    elevation: {
+      level0: 'transparent',
+      level1: colors.surface,
+      level2: colors.surface,
+      level3: colors.surface,
+      level4: colors.surface,
+      level5: colors.surface,
+    },
+  },
+});
+
+export const lightTheme = createTheme(MD3LightTheme, lightColors);
+export const darkTheme = createTheme(MD3DarkTheme, darkColors);
+
+export const useColors = (): Colors => useTheme<AppTheme>().colors;
+
+/** Builds a style sheet once per theme, and returns a hook that selects the current one. */
+export const createThemedStyles = <
+  Styles extends StyleSheet.NamedStyles<Styles>,
+>(
+  buildStyles: (colors: Colors) => Styles,
+): (() => Styles) => {
+  const lightStyles = StyleSheet.create(buildStyles(lightColors));
+  const darkStyles = StyleSheet.create(buildStyles(darkColors));
+  return function useStyles() {
+    return useTheme().dark ? darkStyles : lightStyles;
+  };
+};
