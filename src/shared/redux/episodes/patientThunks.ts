@@ -1,0 +1,80 @@
+import {
+  shouldAskAboutPatient,
+  type QuestionTrigger,
+} from '../../episode/patientQuestion';
+import { getEpisodeStart, isRunExpired } from '../../episode/runs';
+import { formatClockTime } from '../../utils/time';
+import { toastDismissed, toastShown } from '../overlaysSlice';
+import type { AppThunk } from '../store';
+import {
+  episodeResumed,
+  expiredRunsRemoved,
+  newPatientChosen,
+  patientQuestionAsked,
+} from './episodesSlice';
+import { selectActiveEpisode } from './selectors';
+
+const removeExpiredRuns = (): AppThunk => (dispatch, getState) => {
+  const now = Date.now();
+  const { activeEpisode, earlierEpisodes } = getState().episodes;
+  const hasExpiredRun = [activeEpisode, ...earlierEpisodes].some(episode =>
+    episode?.runs.some(run => isRunExpired(run, now)),
+  );
+  if (hasExpiredRun) {
+    dispatch(expiredRunsRemoved({ now }));
+  }
+};
+
+/**
+ * Opens the question "Is this the same patient?" when it is due. Returns true
+ * when the caller may go on, and false while the question is open.
+ */
+export const verifyPatient =
+  (trigger: QuestionTrigger): AppThunk<boolean> =>
+  (dispatch, getState) => {
+    if (trigger === 'open') {
+      dispatch(removeExpiredRuns());
+    }
+    const { activeEpisode, patientQuestion } = getState().episodes;
+    if (patientQuestion === 'open') {
+      return false;
+    }
+    const isAnswered = patientQuestion === 'answered';
+    if (
+      activeEpisode &&
+      shouldAskAboutPatient(activeEpisode, trigger, isAnswered, Date.now())
+    ) {
+      dispatch(toastDismissed());
+      dispatch(patientQuestionAsked());
+      return false;
+    }
+    return true;
+  };
+
+export const startNewEpisode = (): AppThunk => (dispatch, getState) => {
+  const episode = selectActiveEpisode(getState());
+  dispatch(newPatientChosen());
+  if (episode) {
+    dispatch(
+      toastShown({
+        message: `New event. The one from ${formatClockTime(getEpisodeStart(episode))} is kept under Events.`,
+        undoAction: episodeResumed({ episodeId: episode.id, now: Date.now() }),
+      }),
+    );
+  }
+};
+
+export const resumeEpisode =
+  (episodeId: string): AppThunk =>
+  dispatch => {
+    dispatch(episodeResumed({ episodeId, now: Date.now() }));
+    // Replaces any toast whose Undo belongs to the episode that was active.
+    dispatch(toastShown({ message: 'This is now the current event.' }));
+  };
+
+/** Returns the id of the episode that a checklist opened from Home joins without the question. */
+export const prepareToOpenChecklist =
+  (): AppThunk<string | undefined> => (dispatch, getState) =>
+    dispatch(verifyPatient('open'))
+      ? selectActiveEpisode(getState())?.id
+      : undefined;

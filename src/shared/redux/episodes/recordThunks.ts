@@ -1,0 +1,166 @@
+import uuid from 'react-native-uuid';
+import type { Item } from '../../../content/schema';
+import {
+  getLastDoseWarning,
+  isCountedTogether,
+  listPatientDoses,
+} from '../../episode/doses';
+import { listItemRecords } from '../../episode/itemRecords';
+import type { EpisodeRecord, RecordDetails } from '../../episode/model';
+import { hasEnded, isIdle } from '../../episode/patientQuestion';
+import { getLastChangedRun, isRunning } from '../../episode/runs';
+import type { TimelineEntry } from '../../episode/timeline';
+import { formatVolume } from '../../utils/text';
+import { formatClockTime, MINUTE_MS } from '../../utils/time';
+import { toastShown } from '../overlaysSlice';
+import type { AppThunk, RootState } from '../store';
+import { recordAdded, recordRemoved, timeChanged } from './episodesSlice';
+import { verifyPatient } from './patientThunks';
+import { createRunStartedAction } from './runThunks';
+import { selectActiveEpisode, selectRecords, selectRun } from './selectors';
+
+const DOUBLE_TAP_WINDOW_MS = 2000;
+
+const isDoubleTap = ({ recordedAt }: EpisodeRecord): boolean =>
+  Math.abs(Date.now() - recordedAt) < DOUBLE_TAP_WINDOW_MS;
+
+const selectLastRecord = (state: RootState, checklistId: string, item: Item) =>
+  listItemRecords(selectRecords(state), checklistId, item).at(-1);
+
+/** Starts the run if it is idle. Returns the record's id, or null when the patient question opens instead. */
+export const addRecord =
+  (checklistId: string, details: RecordDetails): AppThunk<string | null> =>
+  (dispatch, getState, { haptics }) => {
+    if (!dispatch(verifyPatient('change'))) {
+      return null;
+    }
+    const now = Date.now();
+    if (!selectRun(getState(), checklistId)) {
+      dispatch(createRunStartedAction(checklistId, now));
+    }
+    const record = { ...details, id: uuid.v4(), checklistId, recordedAt: now };
+    dispatch(recordAdded({ record, now }));
+    haptics.playConfirmation();
+    return record.id;
+  };
+
+/** Records a check or a dose, once per double tap. An early or over-limit dose is recorded with a warning. */
+export const checkItem =
+  (checklistId: string, item: Item): AppThunk =>
+  (dispatch, getState) => {
+    const now = Date.now();
+    const lastRecord = selectLastRecord(getState(), checklistId, item);
+    if (lastRecord && isDoubleTap(lastRecord)) {
+      return;
+    }
+    const recordId = dispatch(
+      addRecord(checklistId, { kind: 'check', itemId: item.id }),
+    );
+    if (recordId === null || !('medication' in item)) {
+      return;
+    }
+    const warning = getLastDoseWarning(
+      item,
+      listPatientDoses(selectRecords(getState()), checklistId).filter(dose =>
+        isCountedTogether(item, dose.item),
+      ),
+    );
+    if (warning) {
+      dispatch(
+        toastShown({
+          message: `${item.medication.drug} recorded. ${warning}`,
+          isWarning: true,
+          undoAction: recordRemoved({ recordId, now }),
+        }),
+      );
+    }
+  };
+
+/** Shows `message` with an Undo that puts the record back with its original time. */
+export const removeRecord =
+  (recordId: string, message: string): AppThunk =>
+  (dispatch, getState) => {
+    const records = selectRecords(getState());
+    const index = records.findIndex(({ id }) => id === recordId);
+    const record = records[index];
+    if (record && dispatch(verifyPatient('change'))) {
+      const now = Date.now();
+      dispatch(recordRemoved({ recordId, now }));
+      dispatch(
+        toastShown({
+          message,
+          undoAction: recordAdded({ record, index, now }),
+        }),
+      );
+    }
+  };
+
+/** A tap on an item that is done once: checks it, or unchecks it with Undo. */
+export const toggleItem =
+  (checklistId: string, item: Item): AppThunk =>
+  (dispatch, getState) => {
+    const record = selectLastRecord(getState(), checklistId, item);
+    dispatch(
+      record
+        ? removeRecord(record.id, `Unchecked: ${item.text}`)
+        : checkItem(checklistId, item),
+    );
+  };
+
+/** A tap on an item that repeats. Only the row's own buttons add another record or remove one. */
+export const checkFirstTime =
+  (checklistId: string, item: Item): AppThunk =>
+  (dispatch, getState) => {
+    const record = selectLastRecord(getState(), checklistId, item);
+    if (!record) {
+      dispatch(checkItem(checklistId, item));
+    } else if (dispatch(verifyPatient('change')) && !isDoubleTap(record)) {
+      dispatch(
+        toastShown({
+          message: `Last recorded at ${formatClockTime(record.recordedAt)}. To add another, tap “${'medication' in item ? 'Given' : 'Done'} again”.`,
+        }),
+      );
+    }
+  };
+
+export const addBloodLoss =
+  (checklistId: string, volumeMl: number): AppThunk =>
+  dispatch => {
+    const recordId = dispatch(
+      addRecord(checklistId, { kind: 'bloodLoss', volumeMl }),
+    );
+    if (recordId !== null) {
+      dispatch(
+        toastShown({
+          message: `Added ${formatVolume(volumeMl)}`,
+          undoAction: recordRemoved({ recordId, now: Date.now() }),
+        }),
+      );
+    }
+  };
+
+/** Adds the call to the run that changed last. A call never starts a run or joins an idle episode. */
+export const recordCall =
+  (label: string): AppThunk =>
+  (dispatch, getState) => {
+    const now = Date.now();
+    const episode = selectActiveEpisode(getState());
+    if (episode && !hasEnded(episode) && !isIdle(episode, now)) {
+      const { checklistId } = getLastChangedRun(episode.runs.filter(isRunning));
+      dispatch(addRecord(checklistId, { kind: 'call', label }));
+    }
+  };
+
+export const moveTimeEarlier =
+  ({ target, time }: TimelineEntry, minutes: number): AppThunk =>
+  dispatch => {
+    const now = Date.now();
+    const earlierTime = time - minutes * MINUTE_MS;
+    dispatch(timeChanged({ target, time: earlierTime, now }));
+    dispatch(
+      toastShown({
+        message: `Moved from ${formatClockTime(time)} to ${formatClockTime(earlierTime)}`,
+        undoAction: timeChanged({ target, time, now }),
+      }),
+    );
+  };
