@@ -15,7 +15,12 @@ const createPlatformProject = platform => ({
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   resolver: 'react-native-reanimated/jest/resolver',
-  roots: ['<rootDir>/src', '<rootDir>/tests', '<rootDir>/dev'],
+  roots: [
+    '<rootDir>/src',
+    '<rootDir>/tests',
+    '<rootDir>/dev',
+    '<rootDir>/scripts',
+  ],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpJest.ts'],
   transform: {

@@ -1,0 +1,27 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type RootStackParams = {
+  Disclaimer: undefined;
+  Home: undefined;
+  Checklist: {
+    checklistId: string;
+    /** The episode that was already under way when Home opened the checklist. */
+    continuedEpisodeId?: string;
+  };
+  References: { checklistId: string };
+  Timeline: undefined;
+  Events: undefined;
+  PhoneBook: undefined;
+  Settings: undefined;
+  HowTo: undefined;
+  EarlierEvent: { episodeId: string };
+};
+
+export type ScreenProps<Name extends keyof RootStackParams> =
+  NativeStackScreenProps<RootStackParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParams {}
+  }
+}

@@ -1,0 +1,74 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/common/AppText';
+import { Card } from '../../components/common/Card';
+import type { ActionItem, Checklist, Stage } from '../../content/schema';
+import { countCheckedItems } from '../../shared/episode/itemRecords';
+import { selectRecords } from '../../shared/redux/episodes/selectors';
+import { useAppSelector } from '../../shared/redux/hooks';
+import { layoutStyles } from '../../styles/layout';
+import { spacing } from '../../styles/spacing';
+import { CheckRow } from './rows/CheckRow';
+
+interface Props {
+  checklist: Checklist;
+  stage: Stage;
+  onOpenDoses: (item: ActionItem) => void;
+}
+
+export const ActionStage = memo(({ checklist, stage, onOpenDoses }: Props) => {
+  const items = checklist.sections[0].items.filter(
+    item => item.stageId === stage.id,
+  );
+  return (
+    <View style={styles.stage}>
+      <View>
+        <View style={layoutStyles.row}>
+          <AppText
+            role="heading"
+            variant="rowTitle"
+            color="primary"
+            style={layoutStyles.fill}
+          >
+            {stage.title}
+          </AppText>
+          <StageProgress checklistId={checklist.id} items={items} />
+        </View>
+        {stage.criteria !== undefined && (
+          <AppText variant="secondary" color="textSecondary">
+            {stage.criteria}
+          </AppText>
+        )}
+      </View>
+      <Card>
+        {items.map(item => (
+          <CheckRow
+            key={item.id}
+            checklistId={checklist.id}
+            item={item}
+            onOpenDoses={onOpenDoses}
+          />
+        ))}
+      </Card>
+    </View>
+  );
+});
+
+const StageProgress = ({
+  checklistId,
+  items,
+}: {
+  checklistId: string;
+  items: ActionItem[];
+}) => {
+  const checkedCount = useAppSelector(state =>
+    countCheckedItems(selectRecords(state), checklistId, items),
+  );
+  return (
+    <AppText variant="secondary" color="textSecondary">
+      {`${checkedCount} of ${items.length}`}
+    </AppText>
+  );
+};
+
+const styles = StyleSheet.create({ stage: { gap: spacing.sm } });

@@ -1,0 +1,6 @@
+import type { Checklist } from '../../content/schema';
+
+export const QuickCallBar = (_: {
+  checklist: Checklist;
+  isInSideRail: boolean;
+}) => null;

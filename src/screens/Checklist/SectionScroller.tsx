@@ -1,0 +1,88 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { SectionKind } from '../../content/schema';
+import { verifyPatient } from '../../shared/redux/episodes/patientThunks';
+import { useAppDispatch } from '../../shared/redux/hooks';
+import { layoutStyles } from '../../styles/layout';
+import { spacing } from '../../styles/spacing';
+import { SectionTabs } from './SectionTabs';
+
+/** A section counts as current once its top is this close to the top of the list. */
+const SECTION_LEAD = 48;
+
+export interface SectionContent {
+  kind: SectionKind;
+  content: ReactNode;
+}
+
+/** One scrolling list, under tabs that jump to a section and follow the scroll. */
+export const SectionScroller = ({
+  sections,
+}: {
+  sections: SectionContent[];
+}) => {
+  const dispatch = useAppDispatch();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const heightsRef = useRef<number[]>([]);
+  const [currentIndex, setCurrentIndex] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+
+  const getOffset = (index: number): number =>
+    heightsRef.current.slice(0, index).reduce((sum, height) => sum + height, 0);
+
+  const jumpToSection = (index: number) => {
+    if (dispatch(verifyPatient('touch'))) {
+      setCurrentIndex(index);
+      scrollViewRef.current?.scrollTo({ y: getOffset(index), animated: false });
+    }
+  };
+
+  const followScroll = (scrollOffset: number) => {
+    const passedSections = sections.filter(
+      (_, index) => getOffset(index) <= scrollOffset + SECTION_LEAD,
+    );
+    setCurrentIndex(Math.max(0, passedSections.length - 1));
+  };
+
+  return (
+    <View style={layoutStyles.fill}>
+      <SectionTabs
+        kinds={sections.map(section => section.kind)}
+        currentIndex={currentIndex}
+        onSelect={jumpToSection}
+      />
+      <ScrollView
+        ref={scrollViewRef}
+        testID="checklist-sections"
+        scrollEventThrottle={32}
+        onScroll={event => followScroll(event.nativeEvent.contentOffset.y)}
+        onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+        onTouchStart={() => dispatch(verifyPatient('touch'))}
+      >
+        {sections.map(({ kind, content }, index) => (
+          <View
+            key={kind}
+            testID={`section-${kind}`}
+            onLayout={event => {
+              heightsRef.current[index] = event.nativeEvent.layout.height;
+            }}
+            style={[
+              layoutStyles.column,
+              // The last section fills the list, so that its heading can reach the top.
+              index === sections.length - 1 && [
+                styles.lastSection,
+                { minHeight: viewportHeight },
+              ],
+            ]}
+          >
+            {content}
+          </View>
+        ))}
+      </ScrollView>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  lastSection: { paddingBottom: spacing.xxl },
+});

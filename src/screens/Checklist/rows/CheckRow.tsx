@@ -1,0 +1,116 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { CheckboxMark } from '../../../components/common/CheckboxMark';
+import { Icon } from '../../../components/common/Icon';
+import { Notice } from '../../../components/common/Notice';
+import { Touchable } from '../../../components/common/Touchable';
+import type { ActionItem, ConsiderItem } from '../../../content/schema';
+import {
+  checkFirstTime,
+  checkItem,
+  removeRecord,
+  toggleItem,
+} from '../../../shared/redux/episodes/recordThunks';
+import { useAppDispatch } from '../../../shared/redux/hooks';
+import { formatCount } from '../../../shared/utils/text';
+import { formatClockTime } from '../../../shared/utils/time';
+import { layoutStyles } from '../../../styles/layout';
+import { RepeatControls } from './RepeatControls';
+import { rowStyles } from './rowStyles';
+import { TimeChip } from './TimeChip';
+import { useItemRecords, type RowProps } from './useItemRecords';
+
+interface Props extends RowProps<ActionItem | ConsiderItem> {
+  /** Called instead of a check when the action gives a drug. */
+  onOpenDoses?: (item: ActionItem) => void;
+}
+
+export const CheckRow = memo(({ checklistId, item, onOpenDoses }: Props) => {
+  const dispatch = useAppDispatch();
+  const records = useItemRecords(checklistId, item);
+  const action = 'stageId' in item ? item : undefined;
+  const givesDrug = action?.medicationItemIds !== undefined;
+  const checkedAt = records[0]?.recordedAt;
+  const lastRecord = records.at(-1);
+  const isChecked = checkedAt !== undefined;
+
+  const handlePress = () => {
+    if (givesDrug) {
+      onOpenDoses?.(action);
+    } else if (action?.isRepeatable) {
+      dispatch(checkFirstTime(checklistId, item));
+    } else {
+      dispatch(toggleItem(checklistId, item));
+    }
+  };
+
+  return (
+    <View>
+      <Touchable
+        role="checkbox"
+        aria-checked={isChecked}
+        aria-label={[
+          item.text,
+          item.detail,
+          action?.caution,
+          isChecked && `Done at ${formatClockTime(checkedAt)}`,
+        ]
+          .filter(Boolean)
+          .join('. ')}
+        accessibilityHint={givesDrug ? 'Opens the doses' : undefined}
+        onPress={handlePress}
+        style={rowStyles.target}
+      >
+        <View style={rowStyles.line}>
+          <CheckboxMark isChecked={isChecked} />
+          <View style={layoutStyles.fill}>
+            <View style={rowStyles.titleLine}>
+              <AppText
+                variant="row"
+                color={isChecked ? 'textSecondary' : 'text'}
+                style={layoutStyles.fill}
+              >
+                {item.text}
+              </AppText>
+              <View>
+                {(isChecked || !givesDrug) && <TimeChip time={checkedAt} />}
+                {givesDrug && <DosesLink />}
+              </View>
+            </View>
+            {item.detail !== undefined && (
+              <AppText variant="secondary" color="textSecondary">
+                {item.detail}
+              </AppText>
+            )}
+          </View>
+        </View>
+        {action?.caution !== undefined && <Notice message={action.caution} />}
+      </Touchable>
+      {action?.isRepeatable && lastRecord && (
+        <View style={rowStyles.footer}>
+          <RepeatControls
+            subject={item.text}
+            summary={`Done ${formatCount(records.length, 'time')}`}
+            lastAt={lastRecord.recordedAt}
+            repeatLabel="Done again"
+            onRepeat={() => dispatch(checkItem(checklistId, item))}
+            removeLabel="Remove last"
+            onRemove={() =>
+              dispatch(removeRecord(lastRecord.id, `Removed: ${item.text}`))
+            }
+          />
+        </View>
+      )}
+    </View>
+  );
+});
+
+const DosesLink = () => (
+  <View style={rowStyles.link}>
+    <AppText variant="label" color="medication" isInBar>
+      Doses
+    </AppText>
+    <Icon name="chevron-right" color="medication" size={20} />
+  </View>
+);

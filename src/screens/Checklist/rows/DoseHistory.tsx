@@ -1,0 +1,106 @@
+import { View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Notice } from '../../../components/common/Notice';
+import { getChecklist } from '../../../content';
+import type { MedicationItem } from '../../../content/schema';
+import {
+  describeDoseCount,
+  describeMedication,
+  getLastDoseWarning,
+  getNextDoseWarning,
+  isCountedTogether,
+  isSameRegimen,
+  type Dose,
+} from '../../../shared/episode/doses';
+import { useClockValue } from '../../../shared/hooks/useClockValue';
+import {
+  checkItem,
+  removeRecord,
+} from '../../../shared/redux/episodes/recordThunks';
+import { useAppDispatch } from '../../../shared/redux/hooks';
+import { formatClockTime } from '../../../shared/utils/time';
+import { RepeatControls, RepeatSummary } from './RepeatControls';
+import { rowStyles } from './rowStyles';
+import type { RowProps } from './useItemRecords';
+
+interface Props extends RowProps<MedicationItem> {
+  /** The patient's doses of this drug or dose group, from every checklist. */
+  relatedDoses: Dose[];
+}
+
+export const DoseHistory = ({ checklistId, item, relatedDoses }: Props) => {
+  const dispatch = useAppDispatch();
+  const countedDoses = relatedDoses.filter(dose =>
+    isCountedTogether(item, dose.item),
+  );
+  const lastCountedAt = countedDoses.at(-1)?.record.recordedAt;
+  const lastOwnDose = relatedDoses
+    .filter(dose => isSameRegimen(item, dose.item))
+    .at(-1);
+  const otherDoses = relatedDoses.filter(dose => dose.item.id !== item.id);
+  const lastDoseWarning =
+    countedDoses.at(-1) === lastOwnDose &&
+    getLastDoseWarning(item, countedDoses);
+  const summary = describeDoseCount(item, countedDoses.length);
+
+  return (
+    <View style={rowStyles.footer}>
+      {otherDoses.length > 0 && (
+        <Notice
+          tone="medication"
+          icon="pill"
+          message={otherDoses
+            .map(dose => describeOtherDose(dose, checklistId))
+            .join('\n')}
+        />
+      )}
+      {lastDoseWarning && <Notice tone="critical" message={lastDoseWarning} />}
+      <NextDoseWarning item={item} countedDoses={countedDoses} />
+      {lastCountedAt !== undefined &&
+        (lastOwnDose ? (
+          <RepeatControls
+            subject={describeMedication(item)}
+            summary={summary}
+            lastAt={lastCountedAt}
+            repeatLabel="Given again"
+            onRepeat={() => dispatch(checkItem(checklistId, item))}
+            removeLabel="Remove last dose"
+            onRemove={() =>
+              dispatch(
+                removeRecord(
+                  lastOwnDose.record.id,
+                  `Removed the ${formatClockTime(lastOwnDose.record.recordedAt)} dose of ${item.medication.drug}`,
+                ),
+              )
+            }
+          />
+        ) : (
+          <RepeatSummary summary={summary} lastAt={lastCountedAt} />
+        ))}
+    </View>
+  );
+};
+
+const describeOtherDose = (
+  { record, item }: Dose,
+  checklistId: string,
+): string => {
+  const location =
+    record.checklistId === checklistId
+      ? ''
+      : ` in ${getChecklist(record.checklistId).title}`;
+  return `Given ${formatClockTime(record.recordedAt)}${location}: ${describeMedication(item)}`;
+};
+
+const NextDoseWarning = ({
+  item,
+  countedDoses,
+}: {
+  item: MedicationItem;
+  countedDoses: Dose[];
+}) => {
+  const warning = useClockValue(now =>
+    getNextDoseWarning(item, countedDoses, now),
+  );
+  return warning && <Notice icon="clock-alert-outline" message={warning} />;
+};

@@ -1,0 +1,101 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { AppText } from '../../../components/common/AppText';
+import { CheckboxMark } from '../../../components/common/CheckboxMark';
+import { Notice } from '../../../components/common/Notice';
+import { Touchable } from '../../../components/common/Touchable';
+import type { MedicationItem } from '../../../content/schema';
+import {
+  describeMedication,
+  isRelatedMedication,
+  isSameRegimen,
+  listDoses,
+  listPatientDoses,
+} from '../../../shared/episode/doses';
+import { checkFirstTime } from '../../../shared/redux/episodes/recordThunks';
+import { selectRecords } from '../../../shared/redux/episodes/selectors';
+import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
+import { keepUnitsAttached } from '../../../shared/utils/text';
+import { layoutStyles } from '../../../styles/layout';
+import { DoseHistory } from './DoseHistory';
+import { rowStyles } from './rowStyles';
+import { TimeChip } from './TimeChip';
+import type { RowProps } from './useItemRecords';
+
+export const MedicationRow = memo(
+  ({ checklistId, item }: RowProps<MedicationItem>) => {
+    const dispatch = useAppDispatch();
+    const relatedRecords = useAppSelector(
+      state =>
+        listPatientDoses(selectRecords(state), checklistId)
+          .filter(dose => isRelatedMedication(item, dose.item))
+          .map(dose => dose.record),
+      shallowEqual,
+    );
+    const relatedDoses = listDoses(relatedRecords);
+    const firstDose = relatedDoses.find(dose => isSameRegimen(item, dose.item));
+    const { drug, dose, route, interval, maximumDoseText, caution } =
+      item.medication;
+
+    return (
+      <View>
+        <Touchable
+          role="checkbox"
+          aria-checked={firstDose !== undefined}
+          aria-label={[
+            describeMedication(item),
+            item.text,
+            interval,
+            maximumDoseText,
+            caution,
+          ]
+            .filter(Boolean)
+            .join('. ')}
+          onPress={() => dispatch(checkFirstTime(checklistId, item))}
+          style={[rowStyles.target, styles.target]}
+        >
+          <View style={[rowStyles.line, styles.line]}>
+            <CheckboxMark isChecked={firstDose !== undefined} />
+            <View style={layoutStyles.fill}>
+              <View style={[layoutStyles.row, styles.line]}>
+                <AppText variant="rowTitle" style={layoutStyles.fill}>
+                  {drug}
+                </AppText>
+                <TimeChip time={firstDose?.record.recordedAt} />
+              </View>
+              <AppText variant="label" color="textSecondary">
+                {item.text}
+              </AppText>
+              <AppText variant="dose" color="medication">
+                {keepUnitsAttached(dose)}{' '}
+                <AppText variant="rowTitle">{route}</AppText>
+              </AppText>
+              <AppText variant="secondary" color="textSecondary">
+                {interval}
+              </AppText>
+              {maximumDoseText !== undefined && (
+                <AppText variant="secondary" color="textSecondary">
+                  {maximumDoseText}
+                </AppText>
+              )}
+            </View>
+          </View>
+          {caution !== undefined && <Notice message={caution} />}
+        </Touchable>
+        {relatedDoses.length > 0 && (
+          <DoseHistory
+            checklistId={checklistId}
+            item={item}
+            relatedDoses={relatedDoses}
+          />
+        )}
+      </View>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  target: { paddingVertical: 12 },
+  line: { alignItems: 'flex-start' },
+});

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import type { FallbackProps } from 'react-error-boundary';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { AppButton } from '../../components/common/AppButton';
+import { ChecklistRows } from '../../components/common/ChecklistRows';
+import { FooterActions } from '../../components/common/FooterActions';
+import { Notice } from '../../components/common/Notice';
+import { ScrollContent } from '../../components/common/ScrollContent';
+import { checklists, getChecklist } from '../../content';
+import { createThemedStyles } from '../../styles/theme';
+import { ReadOnlyChecklist } from './ReadOnlyChecklist';
+
+/** Shown after a render error. It reads the content alone: no store and no navigator. */
+export const ErrorFallbackScreen = ({ resetErrorBoundary }: FallbackProps) => {
+  const styles = useStyles();
+  const [checklistId, setChecklistId] = useState<string | null>(null);
+  return (
+    <SafeAreaView style={styles.screen}>
+      <ScrollContent key={checklistId}>
+        {checklistId ? (
+          <ReadOnlyChecklist checklist={getChecklist(checklistId)} />
+        ) : (
+          <>
+            <Notice message="Something went wrong. Your checks and numbers are kept, and you can still read every checklist here." />
+            <ChecklistRows checklists={checklists} onSelect={setChecklistId} />
+          </>
+        )}
+      </ScrollContent>
+      <FooterActions>
+        {checklistId ? (
+          <AppButton
+            label="All checklists"
+            icon="arrow-left"
+            isLarge
+            onPress={() => setChecklistId(null)}
+          />
+        ) : (
+          <AppButton
+            label="Restart the app"
+            icon="refresh"
+            isLarge
+            onPress={resetErrorBoundary}
+          />
+        )}
+      </FooterActions>
+    </SafeAreaView>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+}));

@@ -1,0 +1,63 @@
+import { memo, useDeferredValue } from 'react';
+import { AppText } from '../../components/common/AppText';
+import { ChecklistRows } from '../../components/common/ChecklistRows';
+import { GroupLabel } from '../../components/common/GroupLabel';
+import { Icon } from '../../components/common/Icon';
+import { Touchable } from '../../components/common/Touchable';
+import { CARDIAC_ARREST_ID, checklists, getChecklist } from '../../content';
+import { layoutStyles } from '../../styles/layout';
+import { radii, sizes, spacing } from '../../styles/spacing';
+import { createThemedStyles } from '../../styles/theme';
+import { useOpenChecklist } from './useOpenChecklist';
+
+const commonChecklists = checklists.filter(
+  ({ category }) => category === 'common',
+);
+const rareChecklists = checklists
+  .filter(({ category }) => category === 'rare')
+  .sort((a, b) => (a.title < b.title ? -1 : 1));
+
+export const ChecklistGroups = memo(() => {
+  const styles = useStyles();
+  const openChecklist = useOpenChecklist();
+  // The rare group starts below the first screen, so launch does not wait for it.
+  const showsRareGroup = useDeferredValue(true, false);
+  const { title } = getChecklist(CARDIAC_ARREST_ID);
+  return (
+    <>
+      <Touchable
+        aria-label={`${title}, pinned`}
+        onPress={() => openChecklist(CARDIAC_ARREST_ID)}
+        style={styles.pinned}
+      >
+        <Icon name="heart-pulse" color="critical" size={30} />
+        <AppText variant="rowTitle" color="critical" style={layoutStyles.fill}>
+          {title}
+        </AppText>
+        <Icon name="chevron-right" color="critical" />
+      </Touchable>
+      <GroupLabel>Common</GroupLabel>
+      <ChecklistRows checklists={commonChecklists} onSelect={openChecklist} />
+      {showsRareGroup && (
+        <>
+          <GroupLabel>Rare</GroupLabel>
+          <ChecklistRows checklists={rareChecklists} onSelect={openChecklist} />
+        </>
+      )}
+    </>
+  );
+});
+
+const useStyles = createThemedStyles(colors => ({
+  pinned: {
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 18,
+    paddingLeft: 18,
+    paddingRight: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.criticalContainer,
+    boxShadow: `0 2px 4px ${colors.shadow}`,
+  },
+}));
