@@ -5,6 +5,8 @@ import unicodedata
 from dataclasses import dataclass
 
 _PLACEHOLDER = re.compile(r"[-\u2010-\u2015]*|n/?a|none", re.IGNORECASE)
+# NUL padding, and the zero-width and direction marks of pasted text.
+_INVISIBLE_CHARACTER = re.compile(r"[\0\u200b\u200e\u200f\u202a-\u202e\ufeff]")
 _QUOTED_TEXT_LENGTH = 40
 
 
@@ -18,8 +20,8 @@ class SheetRow:
 
 
 def normalize_cell(text: str) -> str:
-    """Compose accents, remove NUL padding and collapse all whitespace to single spaces."""
-    return " ".join(unicodedata.normalize("NFC", text.replace("\0", "")).split())
+    """Compose accents, remove invisible characters and collapse whitespace to single spaces."""
+    return " ".join(unicodedata.normalize("NFC", _INVISIBLE_CHARACTER.sub("", text)).split())
 
 
 def is_placeholder(text: str) -> bool:

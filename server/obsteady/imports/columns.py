@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterable
 from dataclasses import dataclass
-from itertools import islice
+from itertools import chain, islice, repeat
 from typing import Literal
 
 from obsteady.imports.cells import SheetRow, extract_words, truncate_text
@@ -11,7 +11,8 @@ from obsteady.imports.errors import RefusedFileError
 
 FieldName = Literal["label", "number", "extension", "internal_code", "category"]
 
-HEADER_SEARCH_ROW_COUNT = 50
+_HEADER_SEARCH_ROW_COUNT = 50
+_MAXIMUM_COLUMN_COUNT = 200
 
 _NUMBER = r"(numbers?|no|num|nr)"
 _PHONE = r"(phones?|telephone|tel|ph)"
@@ -66,15 +67,17 @@ class Header:
             if cell and index not in self.column_indexes.values()
         ]
 
-    def list_trailing_cells(self, row: SheetRow) -> list[str]:
-        """Return the cells of `row` to the right of the last named column."""
-        last_index = max(index for index, cell in enumerate(self.row.cells) if cell)
-        return row.cells[last_index + 1 :]
+    def list_unnamed_cells(self, row: SheetRow) -> list[str]:
+        """Return the cells of `row` without a header, except for a row counter on the left."""
+        first_index = min(self.column_indexes.values())
+        names = chain(self.row.cells[first_index:], repeat(""))
+        cells = row.cells[first_index:]
+        return [cell for cell, name in zip(cells, names, strict=False) if cell and not name]
 
 
 def find_header(rows: Iterable[SheetRow]) -> Header | None:
     """Return the first header in `rows`. An iterator is left at the row that follows it."""
-    for row in islice(rows, HEADER_SEARCH_ROW_COUNT):
+    for row in islice(rows, _HEADER_SEARCH_ROW_COUNT):
         if header := parse_header(row):
             return header
     return None
@@ -82,6 +85,8 @@ def find_header(rows: Iterable[SheetRow]) -> Header | None:
 
 def parse_header(row: SheetRow) -> Header | None:
     """Return a header if `row` names a label column and a number or internal code column."""
+    if sum(map(bool, row.cells)) > _MAXIMUM_COLUMN_COUNT:
+        return None
     names = {index: _normalize_name(cell) for index, cell in enumerate(row.cells) if cell}
     matches = {
         field_name: indexes

@@ -26,7 +26,9 @@ def read_csv_rows(content: bytes) -> Iterator[SheetRow]:
 
 def _decode_text(content: bytes) -> str:
     # The default threshold rejects valid text that is mostly digits and punctuation.
-    match = from_bytes(content, cp_isolation=_ENCODINGS, threshold=10).best()
+    matches = from_bytes(content, cp_isolation=_ENCODINGS, threshold=10)
+    # best() can rank Windows-1252 above valid UTF-8 that holds pasted symbols.
+    match = min(matches, key=lambda match: match.encoding != "utf_8", default=None)
     if match is None:
         raise RefusedFileError(
             "This file is not a spreadsheet that can be read. "

@@ -7,6 +7,8 @@ from decimal import Decimal
 from obsteady.imports.cells import is_placeholder, truncate_text
 from obsteady.imports.errors import InvalidRowError
 
+# Also bounds the time that the regular expressions take.
+_MAXIMUM_CELL_LENGTH = 100
 # NFKC would also turn a footnote mark (555-0100¹) into a digit.
 _FULLWIDTH_TO_ASCII = {code_point: code_point - 0xFEE0 for code_point in range(0xFF01, 0xFF5F)}
 _DASH = re.compile(r"[\u2010-\u2015\u2212]")
@@ -28,8 +30,12 @@ _CONVERTED = re.compile(
 def clean_digit_cell(cell: str) -> str:
     """Return `cell` without what pasting and spreadsheets add, or "" for a placeholder.
 
-    Raises InvalidRowError if a spreadsheet has changed the digits beyond recovery.
+    Raises InvalidRowError if the cell is too long or a spreadsheet has changed its digits.
     """
+    if len(cell) > _MAXIMUM_CELL_LENGTH:
+        raise InvalidRowError(
+            "digit_count", f"“{truncate_text(cell)}” is too long. Keep only one number in the cell."
+        )
     visible_text = "".join(char for char in cell if unicodedata.category(char) != "Cf")
     text = _DASH.sub("-", visible_text.translate(_FULLWIDTH_TO_ASCII))
     # An apostrophe or ="…" marks a cell as text.

@@ -40,17 +40,17 @@ def parse_file(content: bytes) -> ParsedFile:
 
     rows: list[ImportRow] = []
     ignored_columns = header.list_ignored_columns()
-    for sheet_row in sheet_rows:
-        if next_header := _parse_repeated_header(sheet_row):
-            header = next_header
-            ignored_columns += header.list_ignored_columns()
-        elif len(rows) < MAXIMUM_ENTRY_COUNT:
-            rows.append(_build_import_row(sheet_row, header))
-        else:
+    for row_count, sheet_row in enumerate(sheet_rows, start=1):
+        if row_count > MAXIMUM_ENTRY_COUNT:
             raise RefusedFileError(
                 f"This list has more than {MAXIMUM_ENTRY_COUNT:,} rows, which is all that a phone "
                 "book holds. Keep only the numbers that your unit needs."
             )
+        if next_header := _parse_repeated_header(sheet_row, header):
+            header = next_header
+            ignored_columns += header.list_ignored_columns()
+        else:
+            rows.append(_build_import_row(sheet_row, header))
     if not rows:
         raise RefusedFileError("This file has headings but no rows below them. Add your numbers.")
     return ParsedFile(rows, list(dict.fromkeys(ignored_columns)))
@@ -71,10 +71,10 @@ def _read_rows(content: bytes) -> Iterator[SheetRow]:
     return read_csv_rows(content)
 
 
-def _parse_repeated_header(row: SheetRow) -> Header | None:
+def _parse_repeated_header(row: SheetRow, header: Header) -> Header | None:
     """Recognize the header of a further table, whose columns may be in another order."""
-    has_number = re.search("[0-9]{2}", " ".join(row.cells))
-    return None if has_number else parse_header(row)
+    dialed_text = header.get_cell(row, "number") + header.get_cell(row, "internal_code")
+    return None if re.search("[0-9]{2}", dialed_text) else parse_header(row)
 
 
 def _build_import_row(row: SheetRow, header: Header) -> ImportRow:

@@ -27,7 +27,8 @@ _KNOWN_GROUPING = re.compile(
             rf"(9 )?{_NORTH_AMERICAN}",  # 9 reaches an outside line.
             r"\+1 ?[0-9]{3} ?[0-9]{3} ?[0-9]{4}",
             r"(\+[2-9]|011)( ?[0-9]){6,13}",
-            r"0[0-9]{1,4} [0-9]{3,4} ?[0-9]{3,4}",  # National, with a trunk prefix.
+            # National numbers with the trunk prefix 0.
+            r"0([0-9]{1,2} [0-9]{4}|[0-9]{1,3} [0-9]{3}) [0-9]{4}|0[0-9]{4} [0-9]{6}",
             r"[0-9]{1,2} [0-9]{3,5}|[0-9] [0-9] [0-9]",  # In-house numbers and 9-1-1.
         ]
     )

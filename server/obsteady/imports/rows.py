@@ -45,7 +45,7 @@ def _check_layout(row: SheetRow, header: Header) -> None:
             "Part of this row is crossed out. If it is still correct, remove the strikethrough.",
         )
     # An unquoted comma, as in 2025550113,12, pushes the extension out of its column.
-    for cell in header.list_trailing_cells(row):
+    for cell in header.list_unnamed_cells(row):
         if _DIGITS_ONLY.fullmatch(cell):
             raise InvalidRowError(
                 "value_without_header",

@@ -41,6 +41,10 @@ def test_reads_each_sample_as_the_clean_list(name):
     assert entries == EXPECTED_RESULTS["clean.csv"]["entries"]
 
 
+def test_reads_utf_8_with_pasted_direction_marks():
+    assert summarize_text("Name,Phone\nZoë\u200b,\u202a555-0100\u202c") == [("Zoë", "5550100")]
+
+
 def test_numbers_rows_as_a_spreadsheet_does():
     content = b'Title\n\nName,Phone\n"Blood\nBank",555-0100\n\nLab,555-0101\n'
     assert [row.row_number for row in parse_file(content).rows] == [4, 6]
@@ -132,6 +136,10 @@ def test_reports_the_cause_of_an_invalid_row(row, code):
 def test_reports_the_cause_of_a_refused_file(content, message):
     with pytest.raises(RefusedFileError, match=message):
         parse_file(content)
+
+
+def test_rejects_digits_under_a_merged_header():
+    assert summarize_text("Name,Phone,,Notes\nLab,555-0100,12,Days") == ["value_without_header"]
 
 
 def test_reads_1000_rows():

@@ -53,6 +53,8 @@ def test_reads_a_number_as_people_write_it(cell, dial_string):
     ("cell", "code"),
     [
         ("0151 0152", "multiple_numbers"),
+        ("0151 0152 0153", "multiple_numbers"),
+        ("5" * 101, "digit_count"),
         ("0151,0152", "multiple_numbers"),
         ("5-0100\n5-0151", "multiple_numbers"),
         ("5550100,5550101", "multiple_numbers"),
