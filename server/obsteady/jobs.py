@@ -7,6 +7,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from obsteady.auth.sessions import delete_expired_sessions
 from obsteady.auth.throttling import delete_expired_attempts
 from obsteady.database import Database
+from obsteady.imports.cleanup import delete_expired_uploads
 from obsteady.notifications.service import send_pending_notices
 from obsteady.settings import Settings
 
@@ -15,6 +16,7 @@ async def delete_expired_records(database: Database, settings: Settings) -> None
     async with database.begin() as transaction:
         await delete_expired_sessions(transaction)
         await delete_expired_attempts(transaction)
+        await delete_expired_uploads(transaction, settings.upload_directory)
 
 
 def create_scheduler(database: Database, settings: Settings) -> AsyncIOScheduler:

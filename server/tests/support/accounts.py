@@ -2,6 +2,7 @@
 
 import ssl
 from dataclasses import dataclass
+from datetime import timedelta
 from uuid import uuid4
 
 import bcrypt
@@ -46,13 +47,25 @@ def create_client(server: Server) -> httpx2.Client:
     )
 
 
+def authenticate_client(client: httpx2.Client, login: Login) -> None:
+    response = client.post("/auth/login", json=login.credentials).raise_for_status()
+    client.headers["Authorization"] = f"Bearer {response.json()['token']}"
+
+
 def sign_in(server: Server, login: Login) -> httpx2.Client:
     """Return a client that sends the token of a new session."""
     client = create_client(server)
-    response = client.post("/auth/login", json=login.credentials).raise_for_status()
-    client.headers["Authorization"] = f"Bearer {response.json()['token']}"
+    authenticate_client(client, login)
     return client
 
 
 def get_token(client: httpx2.Client) -> str:
     return client.headers["Authorization"].removeprefix("Bearer ")
+
+
+def age_sessions(database: TemporaryDatabase, login: Login, days: int) -> None:
+    database.execute(
+        "UPDATE device_sessions SET last_used_at = last_used_at - %s WHERE institution_id = %s",
+        timedelta(days=days, seconds=1),
+        login.institution_id,
+    )

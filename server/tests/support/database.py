@@ -13,6 +13,8 @@ from uuid import uuid4
 
 import psycopg2
 
+from tests.support.polling import wait_until
+
 SERVER_DIRECTORY = Path(__file__).parents[2]
 
 
@@ -56,11 +58,25 @@ class TemporaryDatabase:
             MAINTENANCE_DATABASE.execute(f"ALTER DATABASE {self.name} ALLOW_CONNECTIONS true")
 
     def terminate_connections(self) -> None:
-        MAINTENANCE_DATABASE.execute(
-            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
-            " WHERE datname = %s AND usename = current_user",
-            self.name,
-        )
+        """Return once the current connections have ended."""
+        pids = self._find_pids("usename = current_user")
+        MAINTENANCE_DATABASE.execute("SELECT pg_terminate_backend(unnest(%s::int[]))", pids)
+        wait_until(lambda: set(pids).isdisjoint(self._find_pids("true")))
+
+    @contextmanager
+    def hold_locks(self, statement: str, *parameters: object) -> Iterator[None]:
+        """Execute `statement` in a transaction that commits on exit."""
+        with closing(psycopg2.connect(self.url)) as connection:
+            connection.cursor().execute(statement, parameters or None)
+            yield
+            connection.commit()
+
+    def find_blocked_pids(self) -> list[int]:
+        return self._find_pids("wait_event_type = 'Lock'")
+
+    def _find_pids(self, condition: str) -> list[int]:
+        statement = f"SELECT pid FROM pg_stat_activity WHERE datname = %s AND {condition}"
+        return [pid for (pid,) in MAINTENANCE_DATABASE.execute(statement, self.name)]
 
 
 MAINTENANCE_DATABASE = TemporaryDatabase("postgres")

@@ -1,0 +1,117 @@
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import ExitStack
+
+import pytest
+
+from tests.support.accounts import create_login, sign_in
+from tests.support.database import create_database
+from tests.support.entries import build_entry, create_entry, list_changes, list_entries
+from tests.support.polling import wait_until
+from tests.support.routes import PROTECTED_ROUTES, fill_path
+from tests.support.server import run_server
+from tests.support.sockets import (
+    CHANGED_EVENT,
+    build_first_message,
+    open_socket,
+    receive_close_code,
+    receive_event,
+    subscribe,
+)
+
+
+@pytest.fixture(scope="module")
+def database(template_database):
+    with create_database(template_database) as database:
+        yield database
+
+
+@pytest.fixture(scope="module")
+def server(database):
+    with run_server(database) as server:
+        yield server
+
+
+@pytest.mark.parametrize(("method", "path"), PROTECTED_ROUTES)
+def test_outage_returns_503_not_401(client, database, method, path):
+    with database.simulate_outage():
+        response = client.request(method, fill_path(path))
+
+    assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")
+
+
+def test_sign_in_returns_503_during_an_outage(anonymous_client, database, login):
+    with database.simulate_outage():
+        assert anonymous_client.post("/auth/login", json=login.credentials).status_code == 503
+
+
+def test_health_needs_no_database(anonymous_client, database):
+    with database.simulate_outage():
+        assert anonymous_client.get("/health").json() == {"status": "ok"}
+
+
+def test_first_request_after_an_outage_succeeds(client, database):
+    entry = create_entry(client)
+    with database.simulate_outage():
+        client.get("/phone-entries")
+
+    assert list_entries(client) == [entry]
+
+
+def test_connections_that_ended_while_idle_are_replaced(client, database):
+    entry = create_entry(client)
+
+    database.terminate_connections()
+
+    assert list_entries(client) == [entry]
+
+
+def test_write_interrupted_by_an_outage_returns_503_and_stores_nothing(client, database):
+    with ThreadPoolExecutor() as executor, database.hold_locks("LOCK TABLE phone_entry_changes"):
+        pending = executor.submit(client.post, "/phone-entries", json=build_entry())
+        [blocked_pid] = wait_until(database.find_blocked_pids)
+        database.execute("SELECT pg_terminate_backend(%s)", blocked_pid)
+
+        assert pending.result().status_code == 503
+    assert list_entries(client) == list_changes(client) == []
+
+
+def test_new_socket_is_told_to_retry_during_an_outage(client, database, server):
+    with database.simulate_outage(), open_socket(server, build_first_message(client)) as websocket:
+        assert receive_close_code(websocket) == 1013
+
+
+def test_open_socket_is_told_to_refetch_after_an_outage(client, database, server):
+    with subscribe(server, client) as websocket:
+        with database.simulate_outage():
+            client.get("/phone-entries")
+
+        assert receive_event(websocket) == CHANGED_EVENT
+
+
+def test_open_socket_receives_changes_after_an_outage(client, database, server):
+    with subscribe(server, client) as websocket:
+        database.terminate_connections()
+        receive_event(websocket)
+
+        create_entry(client)
+
+        assert receive_event(websocket) == CHANGED_EVENT
+
+
+def test_socket_closes_when_its_revocation_event_was_lost(client, database, login, server):
+    with subscribe(server, client) as websocket:
+        database.execute(
+            "DELETE FROM device_sessions WHERE institution_id = %s", login.institution_id
+        )
+        database.terminate_connections()
+
+        assert receive_close_code(websocket) == 4401
+
+
+def test_server_started_during_an_outage_recovers(isolated_database):
+    login = create_login(isolated_database)
+    with ExitStack() as stack:
+        with isolated_database.simulate_outage():
+            server = stack.enter_context(run_server(isolated_database))
+
+        assert list_entries(sign_in(server, login)) == []

@@ -1,0 +1,25 @@
+import json
+
+from obsteady.main import build_api
+from tests.support.database import SERVER_DIRECTORY
+
+
+def test_openapi_file_matches_the_code():
+    stored_document = json.loads((SERVER_DIRECTORY / "openapi.json").read_text())
+
+    assert stored_document == build_api().openapi(), "run `npm run generate:api`"
+
+
+def test_migrations_match_the_models(database):
+    result = database.run_module("alembic", "check")
+
+    assert result.returncode == 0, result.stdout + result.stderr
+
+
+def test_downgrade_removes_every_table(isolated_database):
+    isolated_database.run_module("alembic", "downgrade", "base")
+
+    tables = isolated_database.execute(
+        "SELECT tablename FROM pg_tables WHERE schemaname = 'public'"
+    )
+    assert tables == [("alembic_version",)]
