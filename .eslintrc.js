@@ -6,6 +6,7 @@ module.exports = {
     '@typescript-eslint/no-explicit-any': 'error',
   },
   overrides: [
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     {
       files: ['dev/testing/**'],
       env: { jest: true },

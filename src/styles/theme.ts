@@ -1,20 +1,17 @@
 import { StyleSheet } from 'react-native';
-import {
-  MD3DarkTheme,
-  MD3LightTheme,
-  useTheme,
-  type MD3Theme,
-} from 'react-native-paper';
+import { DefaultTheme, useTheme, type MD3Theme } from 'react-native-paper';
 import { darkColors, lightColors, type Colors } from './colors';
 import { typography } from './typography';
 
 export type AppTheme = MD3Theme & { colors: Colors };
 
-const createTheme = (base: MD3Theme, colors: Colors): AppTheme => ({
-  ...base,
+// Paper's Babel plugin does not know MD3DarkTheme: importing it bundles all of Paper.
+const createTheme = (colors: Colors, isDark: boolean): AppTheme => ({
+  ...DefaultTheme,
+  dark: isDark,
   roundness: 8,
   fonts: {
-    ...base.fonts,
+    ...DefaultTheme.fonts,
     default: typography.body,
     headlineSmall: typography.title,
     titleMedium: typography.rowTitle,
@@ -26,7 +23,7 @@ const createTheme = (base: MD3Theme, colors: Colors): AppTheme => ({
     labelSmall: typography.caption,
   },
   colors: {
-    ...base.colors,
+    ...DefaultTheme.colors,
     ...colors,
     onPrimaryContainer: colors.primary,
     secondaryContainer: colors.primaryContainer,
@@ -35,6 +32,8 @@ const createTheme = (base: MD3Theme, colors: Colors): AppTheme => ({
     onSurface: colors.text,
     surfaceVariant: colors.background,
     onSurfaceVariant: colors.textSecondary,
+    onSurfaceDisabled: colors.textSecondary,
+    surfaceDisabled: colors.divider,
     outline: colors.textSecondary,
     outlineVariant: colors.divider,
     error: colors.critical,
@@ -53,8 +52,8 @@ const createTheme = (base: MD3Theme, colors: Colors): AppTheme => ({
   },
 });
 
-export const lightTheme = createTheme(MD3LightTheme, lightColors);
-export const darkTheme = createTheme(MD3DarkTheme, darkColors);
+export const lightTheme = createTheme(lightColors, false);
+export const darkTheme = createTheme(darkColors, true);
 
 export const useColors = (): Colors => useTheme<AppTheme>().colors;
 

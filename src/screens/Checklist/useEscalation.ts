@@ -7,7 +7,11 @@ export const useEscalation = (): ((checklistId: string) => void) => {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   return checklistId => {
-    dispatch(escalateTo(checklistId));
-    navigation.navigate('Checklist', { checklistId }, { pop: true });
+    const continuedEpisodeId = dispatch(escalateTo(checklistId));
+    navigation.navigate(
+      'Checklist',
+      { checklistId, continuedEpisodeId },
+      { pop: true },
+    );
   };
 };

@@ -1,8 +1,10 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { AppButton } from '../../../components/common/AppButton';
 import { AppText } from '../../../components/common/AppText';
 import { CheckboxMark } from '../../../components/common/CheckboxMark';
 import { Icon } from '../../../components/common/Icon';
+import { IconButton } from '../../../components/common/IconButton';
 import { Notice } from '../../../components/common/Notice';
 import { Touchable } from '../../../components/common/Touchable';
 import type { ActionItem, ConsiderItem } from '../../../content/schema';
@@ -16,7 +18,7 @@ import { useAppDispatch } from '../../../shared/redux/hooks';
 import { formatCount } from '../../../shared/utils/text';
 import { formatClockTime } from '../../../shared/utils/time';
 import { layoutStyles } from '../../../styles/layout';
-import { RepeatControls } from './RepeatControls';
+import { RepeatSummary } from './RepeatSummary';
 import { rowStyles } from './rowStyles';
 import { TimeChip } from './TimeChip';
 import { useItemRecords, type RowProps } from './useItemRecords';
@@ -89,17 +91,25 @@ export const CheckRow = memo(({ checklistId, item, onOpenDoses }: Props) => {
       </Touchable>
       {action?.isRepeatable && lastRecord && (
         <View style={rowStyles.footer}>
-          <RepeatControls
-            subject={item.text}
-            summary={`Done ${formatCount(records.length, 'time')}`}
+          <RepeatSummary
+            countText={`Done ${formatCount(records.length, 'time')}`}
             lastAt={lastRecord.recordedAt}
-            repeatLabel="Done again"
-            onRepeat={() => dispatch(checkItem(checklistId, item))}
-            removeLabel="Remove last"
-            onRemove={() =>
-              dispatch(removeRecord(lastRecord.id, `Removed: ${item.text}`))
-            }
-          />
+          >
+            <IconButton
+              icon="undo-variant"
+              color="textSecondary"
+              accessibilityLabel={`Remove last: ${item.text}`}
+              onPress={() =>
+                dispatch(removeRecord(lastRecord.id, `Removed: ${item.text}`))
+              }
+            />
+            <AppButton
+              label="Done again"
+              accessibilityLabel={`Done again: ${item.text}`}
+              variant="outlined"
+              onPress={() => dispatch(checkItem(checklistId, item))}
+            />
+          </RepeatSummary>
         </View>
       )}
     </View>

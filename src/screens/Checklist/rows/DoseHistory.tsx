@@ -1,5 +1,5 @@
-import { View } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
+import { StyleSheet, View } from 'react-native';
+import { AppButton } from '../../../components/common/AppButton';
 import { Notice } from '../../../components/common/Notice';
 import { getChecklist } from '../../../content';
 import type { MedicationItem } from '../../../content/schema';
@@ -19,7 +19,8 @@ import {
 } from '../../../shared/redux/episodes/recordThunks';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { formatClockTime } from '../../../shared/utils/time';
-import { RepeatControls, RepeatSummary } from './RepeatControls';
+import { spacing } from '../../../styles/spacing';
+import { RepeatSummary } from './RepeatSummary';
 import { rowStyles } from './rowStyles';
 import type { RowProps } from './useItemRecords';
 
@@ -41,7 +42,6 @@ export const DoseHistory = ({ checklistId, item, relatedDoses }: Props) => {
   const lastDoseWarning =
     countedDoses.at(-1) === lastOwnDose &&
     getLastDoseWarning(item, countedDoses);
-  const summary = describeDoseCount(item, countedDoses.length);
 
   return (
     <View style={rowStyles.footer}>
@@ -54,29 +54,24 @@ export const DoseHistory = ({ checklistId, item, relatedDoses }: Props) => {
             .join('\n')}
         />
       )}
-      {lastDoseWarning && <Notice tone="critical" message={lastDoseWarning} />}
       <NextDoseWarning item={item} countedDoses={countedDoses} />
-      {lastCountedAt !== undefined &&
-        (lastOwnDose ? (
-          <RepeatControls
-            subject={describeMedication(item)}
-            summary={summary}
-            lastAt={lastCountedAt}
-            repeatLabel="Given again"
-            onRepeat={() => dispatch(checkItem(checklistId, item))}
-            removeLabel="Remove last dose"
-            onRemove={() =>
-              dispatch(
-                removeRecord(
-                  lastOwnDose.record.id,
-                  `Removed the ${formatClockTime(lastOwnDose.record.recordedAt)} dose of ${item.medication.drug}`,
-                ),
-              )
-            }
-          />
-        ) : (
-          <RepeatSummary summary={summary} lastAt={lastCountedAt} />
-        ))}
+      {lastCountedAt !== undefined && (
+        <RepeatSummary
+          countText={describeDoseCount(item, countedDoses.length)}
+          lastAt={lastCountedAt}
+        >
+          {lastOwnDose && (
+            <AppButton
+              label="Given again"
+              accessibilityLabel={`Given again: ${describeMedication(item)}`}
+              variant="outlined"
+              onPress={() => dispatch(checkItem(checklistId, item))}
+            />
+          )}
+        </RepeatSummary>
+      )}
+      {lastDoseWarning && <Notice tone="critical" message={lastDoseWarning} />}
+      {lastOwnDose && <RemoveDoseButton dose={lastOwnDose} />}
     </View>
   );
 };
@@ -104,3 +99,27 @@ const NextDoseWarning = ({
   );
   return warning && <Notice icon="clock-alert-outline" message={warning} />;
 };
+
+const RemoveDoseButton = ({ dose: { record, item } }: { dose: Dose }) => {
+  const dispatch = useAppDispatch();
+  const message = `Removed the ${formatClockTime(record.recordedAt)} dose of ${item.medication.drug}`;
+  return (
+    <AppButton
+      label="Remove last dose"
+      accessibilityLabel={`Remove last dose: ${describeMedication(item)}`}
+      icon="undo-variant"
+      variant="text"
+      color="textSecondary"
+      onPress={() => dispatch(removeRecord(record.id, message))}
+      style={styles.removeButton}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  removeButton: {
+    alignSelf: 'flex-start',
+    marginLeft: -spacing.md,
+    marginVertical: -spacing.sm,
+  },
+});

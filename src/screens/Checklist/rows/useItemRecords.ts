@@ -12,7 +12,8 @@ export interface RowProps<RowItem extends Item> {
 
 /** Renders the row again only when its own records change. */
 export const useItemRecords = (checklistId: string, item: Item): ItemRecord[] =>
-  useAppSelector(
-    state => listItemRecords(selectRecords(state), checklistId, item),
-    shallowEqual,
-  );
+  useAppSelector(state => {
+    const records = listItemRecords(selectRecords(state), checklistId, item);
+    // An action that gives a drug shows only the first dose.
+    return 'medicationItemIds' in item ? records.slice(0, 1) : records;
+  }, shallowEqual);

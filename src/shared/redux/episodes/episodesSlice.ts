@@ -39,13 +39,16 @@ const setRunEnd = (
   }
 };
 
-const moveRecord = (episode: Episode, record: EpisodeRecord, time: number) => {
+const moveRecord = (
+  episode: Episode,
+  record: EpisodeRecord,
+  time: number,
+  index: number | undefined,
+) => {
   const records = episode.records.filter(other => other.id !== record.id);
   const laterIndex = records.findIndex(other => other.recordedAt > time);
-  records.splice(laterIndex === -1 ? records.length : laterIndex, 0, {
-    ...record,
-    recordedAt: time,
-  });
+  const sortedIndex = laterIndex === -1 ? records.length : laterIndex;
+  records.splice(index ?? sortedIndex, 0, { ...record, recordedAt: time });
   episode.records = records;
 };
 
@@ -120,16 +123,17 @@ export const episodesSlice = createSlice({
         markChanged(activeEpisode, record.checklistId, now);
       }
     },
+    /** A record moves to its position in time order, or back to `index` on an undo. */
     timeChanged(
       { activeEpisode },
       {
-        payload: { target, time, now },
-      }: TimedAction<{ target: TimeTarget; time: number }>,
+        payload: { target, time, index, now },
+      }: TimedAction<{ target: TimeTarget; time: number; index?: number }>,
     ) {
       const run = activeEpisode?.runs.find(({ id }) => id === target.id);
       const record = activeEpisode?.records.find(({ id }) => id === target.id);
       if (activeEpisode && record) {
-        moveRecord(activeEpisode, record, time);
+        moveRecord(activeEpisode, record, time, index);
         markChanged(activeEpisode, record.checklistId, now);
       } else if (activeEpisode && run && target.field !== 'recordedAt') {
         run[target.field] = time;

@@ -14,7 +14,7 @@ import {
 } from './episodesSlice';
 import { selectActiveEpisode } from './selectors';
 
-const removeExpiredRuns = (): AppThunk => (dispatch, getState) => {
+export const removeExpiredRuns = (): AppThunk => (dispatch, getState) => {
   const now = Date.now();
   const { activeEpisode, earlierEpisodes } = getState().episodes;
   const hasExpiredRun = [activeEpisode, ...earlierEpisodes].some(episode =>

@@ -153,14 +153,17 @@ export const recordCall =
 
 export const moveTimeEarlier =
   ({ target, time }: TimelineEntry, minutes: number): AppThunk =>
-  dispatch => {
+  (dispatch, getState) => {
     const now = Date.now();
+    const index = selectRecords(getState()).findIndex(
+      ({ id }) => id === target.id,
+    );
     const earlierTime = time - minutes * MINUTE_MS;
     dispatch(timeChanged({ target, time: earlierTime, now }));
     dispatch(
       toastShown({
         message: `Moved from ${formatClockTime(time)} to ${formatClockTime(earlierTime)}`,
-        undoAction: timeChanged({ target, time, now }),
+        undoAction: timeChanged({ target, time, index, now }),
       }),
     );
   };

@@ -1,15 +1,15 @@
 import uuid from 'react-native-uuid';
+import { hasEnded, isIdle } from '../../episode/patientQuestion';
 import { toastDismissed, toastShown } from '../overlaysSlice';
 import type { AppThunk } from '../store';
 import { runEnded, runReset, runResumed, runStarted } from './episodesSlice';
-import { verifyPatient } from './patientThunks';
-import { selectRunStatus } from './selectors';
+import { removeExpiredRuns, verifyPatient } from './patientThunks';
+import { selectActiveEpisode, selectRunStatus } from './selectors';
 
 export const createRunStartedAction = (checklistId: string, now: number) =>
   runStarted({ episodeId: uuid.v4(), runId: uuid.v4(), checklistId, now });
 
-/** Starts or resumes a run in the active episode, and never asks about the patient. */
-export const escalateTo =
+const startOrResumeRun =
   (checklistId: string): AppThunk =>
   (dispatch, getState) => {
     const now = Date.now();
@@ -24,8 +24,24 @@ export const startRun =
   (checklistId: string): AppThunk =>
   dispatch => {
     if (dispatch(verifyPatient('change'))) {
-      dispatch(escalateTo(checklistId));
+      dispatch(startOrResumeRun(checklistId));
     }
+  };
+
+/**
+ * Starts the run in the active episode, and never asks about the patient.
+ * Returns the episode's id where the question was due, so that the checklist
+ * can offer "Different patient" without standing in the way.
+ */
+export const escalateTo =
+  (checklistId: string): AppThunk<string | undefined> =>
+  (dispatch, getState) => {
+    dispatch(removeExpiredRuns());
+    const episode = selectActiveEpisode(getState());
+    const isUncertain =
+      episode && (isIdle(episode, Date.now()) || hasEnded(episode));
+    dispatch(startOrResumeRun(checklistId));
+    return isUncertain ? episode.id : undefined;
   };
 
 export const endRun =

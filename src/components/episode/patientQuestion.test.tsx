@@ -1,0 +1,181 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  getCheckbox,
+  openChecklist,
+  pressCheckbox,
+  renderChecklist,
+} from '../../../dev/testing/checklistActions';
+import {
+  HOUR_MS,
+  MINUTE_MS,
+  moveClock,
+  pressButton,
+  restartApp,
+  setAppState,
+} from '../../../dev/testing/renderApp';
+
+const SAME_PATIENT = 'Same patient: continue';
+const NEW_PATIENT = 'New patient: start clean';
+const LOAD = 'Magnesium sulfate 4 to 6 g';
+const INFUSION = 'Magnesium sulfate 1 to 2 g/hour';
+const OXYGEN = 'Give 100% oxygen';
+
+const queryQuestion = () => screen.queryByText('Is this the same patient?');
+
+const openFromHome = async (title: string) => {
+  await pressButton('Back');
+  await openChecklist(title);
+};
+
+let services;
+
+beforeEach(async () => {
+  services = await renderChecklist('Eclampsia');
+  await pressCheckbox(LOAD);
+  await pressCheckbox(INFUSION);
+});
+
+describe('within 30 minutes', () => {
+  beforeEach(() => moveClock(29 * MINUTE_MS));
+
+  test('another checklist opens with a banner and no question', async () => {
+    await openFromHome('Severe Hypertension');
+    expect(queryQuestion()).toBeNull();
+    expect(
+      screen.getByText('Continuing the event from 03:12'),
+    ).toBeOnTheScreen();
+  });
+
+  test('"Different patient" starts clean', async () => {
+    await openFromHome('Severe Hypertension');
+    await pressButton('Different patient');
+    expect(screen.queryAllByRole('checkbox', { checked: true })).toEqual([]);
+  });
+
+  test('opening a checklist asks once every run has ended', async () => {
+    await pressButton('End');
+    await openFromHome('Eclampsia');
+    expect(queryQuestion()).toBeOnTheScreen();
+  });
+
+  test('a check asks once every run has ended', async () => {
+    await pressButton('End');
+    await pressCheckbox(OXYGEN);
+    expect(queryQuestion()).toBeOnTheScreen();
+  });
+
+  test('the timeline opens straight after End', async () => {
+    await pressButton('End');
+    await pressButton('Timeline');
+    expect(screen.getByText('Ended')).toBeOnTheScreen();
+  });
+});
+
+describe('after 30 minutes without a change', () => {
+  beforeEach(() => moveClock(30 * MINUTE_MS));
+
+  test('opening a checklist asks, hides the checks and lists the last doses', async () => {
+    await openFromHome('Eclampsia');
+    expect(queryQuestion()).toBeOnTheScreen();
+    expect(screen.queryAllByRole('checkbox')).toEqual([]);
+    expect(screen.getByText(`${INFUSION} IV infusion`)).toBeOnTheScreen();
+  });
+
+  test('a return to the foreground asks', async () => {
+    await setAppState('active');
+    expect(queryQuestion()).toBeOnTheScreen();
+  });
+
+  test('a touch on the open list asks', () => {
+    fireEvent(screen.getByTestId('checklist-sections'), 'touchStart');
+    expect(queryQuestion()).toBeOnTheScreen();
+  });
+
+  test('the tap that raises the question changes nothing', async () => {
+    await pressCheckbox(OXYGEN);
+    await pressButton(SAME_PATIENT);
+    expect(getCheckbox(OXYGEN)).not.toBeChecked();
+  });
+
+  test('"Same patient" restarts the 30 minutes', async () => {
+    await setAppState('active');
+    await pressButton(SAME_PATIENT);
+    await moveClock(29 * MINUTE_MS);
+    await pressCheckbox(OXYGEN);
+    expect(getCheckbox(OXYGEN)).toBeChecked();
+  });
+
+  test('an escalation does not ask, and offers "Different patient"', async () => {
+    await pressButton('Arrest');
+    expect(queryQuestion()).toBeNull();
+    expect(screen.getByText('Different patient')).toBeOnTheScreen();
+  });
+});
+
+test('the question closes an open dose sheet', async () => {
+  await pressCheckbox('Load magnesium sulfate');
+  await moveClock(30 * MINUTE_MS);
+  await setAppState('active');
+  expect(screen.queryAllByRole('checkbox')).toEqual([]);
+  expect(queryQuestion()).toBeOnTheScreen();
+});
+
+test('a clock that moved back by hours asks', async () => {
+  await restartApp(services, -3 * HOUR_MS);
+  await openChecklist('Eclampsia');
+  expect(queryQuestion()).toBeOnTheScreen();
+});
+
+describe('a new event six hours later', () => {
+  beforeEach(async () => {
+    await restartApp(services, 6 * HOUR_MS);
+    await openChecklist('Severe Hypertension');
+    await pressButton(NEW_PATIENT);
+  });
+
+  test('shows nothing of the first patient', async () => {
+    await pressButton('Open Eclampsia');
+    expect(screen.queryAllByRole('checkbox', { checked: true })).toEqual([]);
+    expect(screen.queryByText(/^Given |doses? given|^Last /)).toBeNull();
+
+    await pressButton('Timeline');
+    expect(screen.queryByText(/Magnesium/)).toBeNull();
+  });
+
+  test('is undone with the magnesium infusion intact', async () => {
+    await pressButton('Undo');
+    expect(getCheckbox(INFUSION)).toHaveTextContent(/03:12/);
+  });
+
+  describe('after work in the new event', () => {
+    beforeEach(async () => {
+      await pressCheckbox('Labetalol 40 mg');
+      await pressButton('Back');
+      await pressButton('Events');
+      await pressButton('Started today 03:12');
+    });
+
+    test('the first event can be read', () => {
+      expect(screen.getByText(`${INFUSION} IV infusion`)).toBeOnTheScreen();
+    });
+
+    test('the first event can be resumed', async () => {
+      await pressButton('Resume this event');
+      expect(getCheckbox(INFUSION)).toBeChecked();
+      expect(getCheckbox('Labetalol 40 mg')).not.toBeChecked();
+    });
+
+    test('resuming the first event keeps the second', async () => {
+      await pressButton('Resume this event');
+      await pressButton('Back');
+      await pressButton('Events');
+      await pressButton('Started today 09:12');
+      expect(screen.getByText(/^Labetalol 40 mg/)).toBeOnTheScreen();
+    });
+  });
+
+  test('leaves the first event listed only until its 24 hours end', async () => {
+    await restartApp(services, 18 * HOUR_MS);
+    expect(screen.queryByRole('button', { name: 'Events' })).toBeNull();
+  });
+});

@@ -1,0 +1,96 @@
+import { screen } from '@testing-library/react-native';
+import {
+  getCheckbox,
+  pressCheckbox,
+  renderChecklist,
+} from '../../../dev/testing/checklistActions';
+import {
+  advanceTime,
+  MINUTE_MS,
+  moveClock,
+  pressButton,
+} from '../../../dev/testing/renderApp';
+
+const HEMORRHAGE = 'Postpartum Hemorrhage';
+const ARREST = 'Maternal Cardiac Arrest';
+
+const queryButton = (name: string | RegExp) =>
+  screen.queryByRole('button', { name });
+
+describe('escalation', () => {
+  test('one tap opens cardiac arrest and starts its clock', async () => {
+    await renderChecklist('Eclampsia');
+    await pressButton('Arrest');
+    await moveClock(MINUTE_MS);
+
+    expect(screen.getByRole('heading', { name: ARREST })).toBeOnTheScreen();
+    expect(screen.getByRole('timer')).toHaveTextContent('01:00');
+  });
+
+  test("the newborn's checklist has no maternal arrest button", async () => {
+    await renderChecklist('Neonatal Resuscitation');
+    expect(queryButton('Arrest')).toBeNull();
+  });
+
+  test('running checklists are one tap from each other', async () => {
+    await renderChecklist(HEMORRHAGE);
+    await pressCheckbox('Massage the fundus');
+    await pressButton('Arrest');
+    await pressButton(`Switch to ${HEMORRHAGE}`);
+
+    expect(getCheckbox('Massage the fundus')).toBeChecked();
+    expect(queryButton(`Switch to ${ARREST}`)).toBeOnTheScreen();
+  });
+
+  test('Home shows a running checklist with its progress', async () => {
+    await renderChecklist(HEMORRHAGE);
+    await pressCheckbox('Massage the fundus');
+    await pressButton('Back');
+
+    expect(queryButton(`${HEMORRHAGE}, in progress`)).toHaveTextContent(
+      /In progress · 1 done/,
+    );
+  });
+});
+
+describe('timers', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await renderChecklist(HEMORRHAGE);
+    await pressButton('Start');
+    await pressButton('Arrest');
+  });
+
+  test('a timer counts down on its own checklist', async () => {
+    await moveClock(MINUTE_MS);
+    expect(queryButton('Start delivery in 03:00')).toBeOnTheScreen();
+  });
+
+  test('a timer shows on another checklist only once it is due', async () => {
+    await pressButton(`Switch to ${HEMORRHAGE}`);
+    await moveClock(2 * MINUTE_MS);
+
+    expect(queryButton(/^Rhythm check due/)).toBeOnTheScreen();
+    expect(queryButton(/^Start delivery/)).toBeNull();
+  });
+
+  test('a timer vibrates once when it becomes due', async () => {
+    await advanceTime(2 * MINUTE_MS + 10_000);
+    expect(services.haptics.playAlert).toHaveBeenCalledTimes(1);
+  });
+
+  test("a check in the timer's sheet restarts it", async () => {
+    await moveClock(2 * MINUTE_MS);
+    await pressButton(/^Rhythm check due/);
+    await pressCheckbox('Attach pads');
+    await pressButton('Done');
+
+    expect(queryButton('Rhythm check in 02:00')).toBeOnTheScreen();
+  });
+
+  test('End removes the timers', async () => {
+    await pressButton('End');
+    expect(queryButton(/^Rhythm check/)).toBeNull();
+  });
+});

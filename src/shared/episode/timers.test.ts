@@ -1,0 +1,76 @@
+import {
+  createCheck,
+  createEpisode,
+  createRun,
+  toMs,
+} from '../../../dev/testing/episodeFactories';
+import { listActiveTimers, listVisibleTimers } from './timers';
+
+const ARREST = 'maternal-cardiac-arrest';
+
+const listDueTimes = (episode, label: string) =>
+  listActiveTimers(episode)
+    .filter(({ timer }) => timer.label === label)
+    .map(({ dueAt }) => dueAt);
+
+const createArrest = (...records) =>
+  createEpisode([createRun(ARREST)], records);
+
+test("a timer without start items counts from the run's start", () => {
+  expect(listDueTimes(createArrest(), 'Start delivery')).toEqual([toMs(4)]);
+});
+
+test('a timer with start items waits for one', () => {
+  expect(listDueTimes(createArrest(), 'Epinephrine')).toEqual([]);
+});
+
+test('each check of a start item restarts the timer', () => {
+  const episode = createArrest(
+    createCheck('mca-check-rhythm', 1),
+    createCheck('mca-shock', 2),
+  );
+  expect(listDueTimes(episode, 'Rhythm check')).toEqual([toMs(4)]);
+});
+
+test('a cancel item cancels the timer', () => {
+  const episode = createArrest(createCheck('mca-rule-out-delivery', 1));
+  expect(listDueTimes(episode, 'Start delivery')).toEqual([]);
+});
+
+test('a repeat after the cancel item starts the timer again', () => {
+  const episode = createArrest(
+    createCheck('mca-mark-rosc', 5),
+    createCheck('mca-med-epinephrine', 9),
+  );
+  expect(listDueTimes(episode, 'Epinephrine')).toEqual([toMs(12)]);
+});
+
+test('a one-time cancel item counts when the one-time start is checked after it', () => {
+  const episode = createEpisode(
+    [createRun('shoulder-dystocia')],
+    [createCheck('sd-body-born', 1), createCheck('sd-head-born', 2)],
+  );
+  expect(listDueTimes(episode, 'Head to body')).toEqual([]);
+});
+
+test('a dose given before a run started does not start its timers', () => {
+  const episode = createEpisode(
+    [
+      createRun('severe-hypertension', { endedAt: toMs(5) }),
+      createRun('eclampsia', { startedAt: toMs(90) }),
+    ],
+    [createCheck('htn-med-labetalol-20', 1)],
+  );
+  expect(listDueTimes(episode, 'Pressure recheck')).toEqual([]);
+});
+
+test('two checklists that time one dose show one timer', () => {
+  const timers = listActiveTimers(
+    createEpisode(
+      [createRun('severe-hypertension'), createRun('eclampsia')],
+      [createCheck('htn-med-labetalol-20', 1)],
+    ),
+  );
+  expect(timers).toHaveLength(2);
+  expect(listVisibleTimers(timers, timers.length, 'eclampsia')).toHaveLength(1);
+});
