@@ -36,6 +36,8 @@ const RULES = {
   'every bedside element has an item': links.findUncoveredElements,
   'every care bundle is used': links.findUnusedCareBundles,
   'every timer can be answered': timers.findTimerViolations,
+  'every answer item restarts or cancels its timer':
+    timers.findTimerAnswerViolations,
   'every medication has a reference': medications.findUnreferencedMedications,
   'no linked action is repeatable': medications.findRepeatableLinkedActions,
   'every dose group is used and has a limit':

@@ -21,7 +21,7 @@ const QUERIES_BY_CHECKLIST_ID = {
   'massive-transfusion':
     'mtp, massive, dic, cryo, ffp, platelets, blood products',
   'maternal-cardiac-arrest':
-    'code, code blue, arrest, cardiac, cardiac arest, cpr, acls, no pulse, vf, pea, perimortem, unresponsive',
+    'code, code blue, arrest, cardiac, cardiac arest, cpr, acls, no pulse, vf, pea, perimortem, unresponsive, not breathing, unconscious',
   'amniotic-fluid-embolism': 'AFE, amniotic, amniotic embolism',
   'cord-prolapse': 'cord, prolapse, prolapsed cord, cord prolaspe',
   'uterine-rupture': 'rupture, ruptured uterus, vbac, tolac',
@@ -92,11 +92,25 @@ test('a blank query lists every checklist in display order', () => {
   expect(searchChecklists('  ')).toEqual(checklists);
 });
 
-test('a symptom of several emergencies lists each of them', () => {
-  expect(searchIds('shortness of breath')).toEqual(
-    expect.arrayContaining(['pulmonary-embolism', 'acute-heart-failure']),
-  );
+test.each([
+  ['shortness of breath', ['pulmonary-embolism', 'acute-heart-failure']],
+  ['sob', ['pulmonary-embolism', 'acute-heart-failure']],
+  ['not breathing', ['maternal-cardiac-arrest', 'opioid-overdose']],
+  ['unconscious', ['maternal-cardiac-arrest', 'opioid-overdose', 'eclampsia']],
+  ['hypotension', ['high-neuraxial-block', 'anaphylaxis']],
+  ['low blood pressure', ['high-neuraxial-block', 'anaphylaxis']],
+  ['low bp', ['high-neuraxial-block', 'anaphylaxis']],
+  ['tachycardia', ['thyroid-storm', 'pulmonary-embolism']],
+])('"%s" lists each emergency with that symptom', (query, expectedIds) => {
+  expect(searchIds(query)).toEqual(expect.arrayContaining(expectedIds));
 });
+
+test.each(['hypotension', 'hypotensive', 'low blood pressure', 'low bp'])(
+  '"%s" does not list Severe Hypertension',
+  query => {
+    expect(searchIds(query)).not.toContain('severe-hypertension');
+  },
+);
 
 test('an exact word brings no near misses', () => {
   expect(searchIds('dantrolene')).toEqual(['malignant-hyperthermia']);

@@ -1,6 +1,8 @@
 import type { Checklist } from '../schema';
 import { createChecklistRule, listIds, reportIf } from './violations';
 
+const MAXIMUM_ANSWER_ITEM_COUNT = 3;
+
 /** Replaces each linked action with the medication items whose dose checks it. */
 const resolveItemIds = (checklist: Checklist, itemIds: string[]): string[] =>
   itemIds.flatMap(
@@ -9,13 +11,17 @@ const resolveItemIds = (checklist: Checklist, itemIds: string[]): string[] =>
         ?.medicationItemIds ?? [itemId],
   );
 
-/** A due timer needs a check that cancels or restarts it, and none that does both. */
-export const findTimerViolations = createChecklistRule(checklist => {
+const listRepeatableIds = (checklist: Checklist): string[] => {
   const [actions, , , medications] = checklist.sections;
-  const repeatableIds = listIds([
+  return listIds([
     ...actions.items.filter(item => item.isRepeatable),
     ...medications.items,
   ]);
+};
+
+/** A due timer needs a check that cancels or restarts it, and none that does both. */
+export const findTimerViolations = createChecklistRule(checklist => {
+  const repeatableIds = listRepeatableIds(checklist);
   return checklist.timers.flatMap(timer => {
     const startIds = resolveItemIds(checklist, timer.startItemIds);
     const cancelIds = resolveItemIds(checklist, timer.cancelItemIds);
@@ -31,3 +37,27 @@ export const findTimerViolations = createChecklistRule(checklist => {
     ];
   });
 });
+
+/** A check of any row that a timer's chip opens must restart or cancel that timer. */
+export const findTimerAnswerViolations = createChecklistRule(checklist =>
+  checklist.timers.flatMap(timer => {
+    const effectiveIds = [
+      ...resolveItemIds(checklist, timer.startItemIds).filter(id =>
+        listRepeatableIds(checklist).includes(id),
+      ),
+      ...resolveItemIds(checklist, timer.cancelItemIds),
+    ];
+    return [
+      ...resolveItemIds(checklist, timer.answerItemIds)
+        .filter(id => !effectiveIds.includes(id))
+        .map(
+          id =>
+            `${timer.id}: answer item '${id}' neither restarts nor cancels the timer`,
+        ),
+      ...reportIf(
+        timer.answerItemIds.length > MAXIMUM_ANSWER_ITEM_COUNT,
+        `${timer.id}: more than ${MAXIMUM_ANSWER_ITEM_COUNT} answerItemIds`,
+      ),
+    ];
+  }),
+);
