@@ -5,7 +5,7 @@ from datetime import UTC
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from obsteady.auth.sessions import delete_expired_sessions
-from obsteady.auth.throttling import delete_expired_attempts
+from obsteady.auth.throttling import delete_expired_failures
 from obsteady.database import Database
 from obsteady.imports.cleanup import delete_expired_uploads
 from obsteady.notifications.service import send_pending_notices
@@ -15,7 +15,7 @@ from obsteady.settings import Settings
 async def delete_expired_records(database: Database, settings: Settings) -> None:
     async with database.begin() as transaction:
         await delete_expired_sessions(transaction)
-        await delete_expired_attempts(transaction)
+        await delete_expired_failures(transaction)
         await delete_expired_uploads(transaction, settings.upload_directory)
 
 

@@ -1,4 +1,3 @@
-
 from tests.support.accounts import create_login, get_token, sign_in
 from tests.support.server import TOKEN_SECRET, run_server
 from tests.support.sockets import subscribe

@@ -1,12 +1,13 @@
 from typing import Annotated
+from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from obsteady.auth.errors import InvalidTokenError
 from obsteady.auth.sessions import Account, authenticate_session
 from obsteady.auth.tokens import decode_token
-from obsteady.dependencies import AppDatabase, AppSettings
+from obsteady.dependencies import AppDatabase
 from obsteady.errors import DatabaseUnavailableError
 
 AUTHENTICATION_ERRORS = (InvalidTokenError, DatabaseUnavailableError)
@@ -14,13 +15,19 @@ AUTHENTICATION_ERRORS = (InvalidTokenError, DatabaseUnavailableError)
 Bearer = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-async def authenticate_request(
-    bearer: Bearer, database: AppDatabase, settings: AppSettings
-) -> Account:
+async def decode_bearer_token(bearer: Bearer, request: Request) -> UUID:
     if bearer is None:
         raise InvalidTokenError
-    session_id = decode_token(bearer.credentials, settings.token_secret)
-    return await authenticate_session(database, session_id)
+    return decode_token(bearer.credentials, request.app.state.settings.token_secret)
+
+
+# The signature is verified, but the session may be revoked: pass it to authenticate_session.
+ClaimedSessionId = Annotated[UUID, Depends(decode_bearer_token)]
+
+
+async def authenticate_request(session_id: ClaimedSessionId, database: AppDatabase) -> Account:
+    async with database.connect() as connection:
+        return await authenticate_session(connection, session_id)
 
 
 CurrentAccount = Annotated[Account, Depends(authenticate_request)]

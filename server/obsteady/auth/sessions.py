@@ -7,7 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Uuid, any_, bindparam, delete, func, literal, select, update
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from obsteady.auth.errors import InvalidTokenError
 from obsteady.auth.models import DeviceSession, Institution
@@ -39,19 +39,18 @@ class Account:
     session_id: UUID
 
 
-async def authenticate_session(database: Database, session_id: UUID) -> Account:
+async def authenticate_session(connection: AsyncConnection, session_id: UUID) -> Account:
     """Return the account of an active session and extend it, or raise InvalidTokenError."""
-    async with database.connect() as connection:
-        row = (await connection.execute(SELECT_ACCOUNT, {"session_id": session_id})).first()
-        if row is None:
-            raise InvalidTokenError
-        institution_id, username, is_last_used_stale = row
-        if is_last_used_stale:
-            await connection.execute(
-                update(DeviceSession)
-                .where(DeviceSession.id == session_id)
-                .values(last_used_at=func.now())
-            )
+    row = (await connection.execute(SELECT_ACCOUNT, {"session_id": session_id})).first()
+    if row is None:
+        raise InvalidTokenError
+    institution_id, username, is_last_used_stale = row
+    if is_last_used_stale:
+        await connection.execute(
+            update(DeviceSession)
+            .where(DeviceSession.id == session_id)
+            .values(last_used_at=func.now())
+        )
     return Account(institution_id, username, session_id)
 
 

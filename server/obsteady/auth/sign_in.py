@@ -12,7 +12,7 @@ from obsteady.auth.institutions import find_institution
 from obsteady.auth.models import DeviceSession, Institution
 from obsteady.auth.passwords import verify_password
 from obsteady.auth.schemas import Credentials, InstitutionSummary, SignInResult
-from obsteady.auth.throttling import build_throttle_key, delete_attempt, record_attempt
+from obsteady.auth.throttling import build_throttle_key, check_throttle, record_failure
 from obsteady.auth.tokens import encode_token
 from obsteady.database import Database
 
@@ -25,21 +25,23 @@ async def sign_in(
 ) -> SignInResult:
     throttle_key = build_throttle_key(credentials.username, client_address, secret)
     async with database.begin() as transaction:
-        attempt_id = await record_attempt(transaction, throttle_key)
+        await check_throttle(transaction, throttle_key)
         institution = await find_institution(transaction, credentials.username)
 
     password_hash = institution.password_hash if institution else None
     is_verified = await asyncio.to_thread(verify_password, credentials.password, password_hash)
-    if institution is None or not is_verified:
-        raise InvalidCredentialsError
 
     async with database.begin() as transaction:
-        await delete_attempt(transaction, attempt_id)
-        session_id = await _create_session(transaction, institution)
-    return SignInResult(
-        token=encode_token(session_id, secret),
-        institution=InstitutionSummary.model_validate(institution),
-    )
+        # Concurrent attempts all pass the first check. This one caps how many learn their result.
+        await check_throttle(transaction, throttle_key)
+        if institution and is_verified:
+            session_id = await _create_session(transaction, institution)
+            return SignInResult(
+                token=encode_token(session_id, secret),
+                institution=InstitutionSummary.model_validate(institution),
+            )
+        record_failure(transaction, throttle_key)
+    raise InvalidCredentialsError
 
 
 async def _create_session(transaction: AsyncSession, institution: Institution) -> UUID:

@@ -3,7 +3,7 @@
 import hmac
 import math
 from datetime import timedelta
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 from pydantic import SecretStr
 from sqlalchemy import Interval, delete, func, select, type_coerce
@@ -24,12 +24,8 @@ def build_throttle_key(username: str, client_address: str, secret: SecretStr) ->
     return hmac.digest(secret.get_secret_value().encode(), message, "sha256").hex()
 
 
-async def record_attempt(transaction: AsyncSession, throttle_key: str) -> UUID:
-    """Store an attempt as failed and return its id, or raise SignInThrottledError.
-
-    The attempt counts before its password is verified, so concurrent attempts cannot exceed
-    MAXIMUM_FAILURE_COUNT. The caller deletes it on success.
-    """
+async def check_throttle(transaction: AsyncSession, throttle_key: str) -> None:
+    """Raise SignInThrottledError, or else lock `throttle_key` until the transaction ends."""
     await transaction.execute(select(func.pg_advisory_xact_lock(func.hashtext(throttle_key))))
     remaining_time = await transaction.scalar(
         select(type_coerce(FailedSignIn.attempted_at - WINDOW_START, Interval))
@@ -40,14 +36,11 @@ async def record_attempt(transaction: AsyncSession, throttle_key: str) -> UUID:
     )
     if remaining_time is not None:
         raise SignInThrottledError(math.ceil(remaining_time.total_seconds()))
-    attempt = FailedSignIn(id=uuid4(), throttle_key=throttle_key)
-    transaction.add(attempt)
-    return attempt.id
 
 
-async def delete_attempt(transaction: AsyncSession, attempt_id: UUID) -> None:
-    await transaction.execute(delete(FailedSignIn).where(FailedSignIn.id == attempt_id))
+def record_failure(transaction: AsyncSession, throttle_key: str) -> None:
+    transaction.add(FailedSignIn(id=uuid4(), throttle_key=throttle_key))
 
 
-async def delete_expired_attempts(transaction: AsyncSession) -> None:
+async def delete_expired_failures(transaction: AsyncSession) -> None:
     await transaction.execute(delete(FailedSignIn).where(FailedSignIn.attempted_at <= WINDOW_START))

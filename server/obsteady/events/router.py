@@ -44,7 +44,8 @@ async def _serve_subscription(websocket: WebSocket, database: Database, settings
     registry: SubscriptionRegistry = websocket.app.state.subscriptions
     # Subscribe first, so that a revocation during authentication is not missed.
     with registry.subscribe(session_id) as subscription:
-        account = await authenticate_session(database, session_id)
+        async with database.connect() as connection:
+            account = await authenticate_session(connection, session_id)
         subscription.institution_id = account.institution_id
         subscription.has_update.set()
         await _send_updates(websocket, subscription)

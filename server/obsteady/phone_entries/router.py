@@ -4,7 +4,8 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path, Query, Response
 
-from obsteady.auth.dependencies import AUTHENTICATION_ERRORS, CurrentAccount
+from obsteady.auth.dependencies import AUTHENTICATION_ERRORS, ClaimedSessionId, CurrentAccount
+from obsteady.auth.sessions import authenticate_session
 from obsteady.dependencies import AppDatabase, Transaction
 from obsteady.errors import BODY_ERRORS, NotFoundError, ValidationFailedError, describe_errors
 from obsteady.phone_entries import history, service
@@ -35,11 +36,13 @@ router = APIRouter(
 
 @router.get("")
 async def list_phone_entries(
-    account: CurrentAccount, database: AppDatabase, response: Response
+    session_id: ClaimedSessionId, database: AppDatabase, response: Response
 ) -> PhoneEntryList:
     """Return the institution's entries in their saved order."""
     response.headers["Cache-Control"] = "no-store"
+    # The most frequent request: one connection checkout serves both queries.
     async with database.connect() as connection:
+        account = await authenticate_session(connection, session_id)
         entries = await service.list_entries(connection, account.institution_id)
     return PhoneEntryList(entries=entries, last_sync_at=datetime.now(UTC))
 

@@ -52,7 +52,7 @@ async def list_entries(
     result = await connection.execute(SELECT_ENTRIES, {"institution_id": institution_id})
     column_names = list(result.keys())
     return ENTRY_LIST_ADAPTER.validate_python(
-        [dict(zip(column_names, row, strict=True)) for row in result]
+        [dict(zip(column_names, row, strict=True)) for row in result.all()]
     )
 
 

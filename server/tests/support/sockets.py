@@ -3,6 +3,7 @@
 import json
 from collections.abc import Iterator
 from contextlib import contextmanager
+from typing import NoReturn
 
 import httpx2
 from websockets import ConnectionClosed
@@ -45,3 +46,9 @@ def receive_close_code(websocket: ClientConnection) -> int | None:
     except ConnectionClosed as closed:
         return closed.rcvd.code if closed.rcvd else None
     raise AssertionError(f"expected a close frame, got {message!r}")
+
+
+def receive_until_closed(websocket: ClientConnection) -> NoReturn:
+    """Discard events until the close frame raises ConnectionClosed."""
+    while True:
+        receive_event(websocket)
