@@ -12,5 +12,5 @@ export const layoutStyles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { keepUnitsAttached } from '../../shared/utils/text';
 import type { Tone } from '../../styles/colors';
 import { radii, spacing } from '../../styles/spacing';
 import { useColors } from '../../styles/theme';
@@ -28,7 +29,7 @@ export const Notice = ({
           <Icon name={icon} color={tone} size={18} />
         </View>
         <AppText variant="secondary" color={tone} style={styles.message}>
-          {message}
+          {keepUnitsAttached(message)}
         </AppText>
       </View>
       {children && <View style={styles.actions}>{children}</View>}

@@ -3,6 +3,7 @@ import {
   describeContext,
   type TimelineEntry,
 } from '../../shared/episode/timeline';
+import { keepUnitsAttached } from '../../shared/utils/text';
 import { formatClockTimeWithSeconds } from '../../shared/utils/time';
 import type { Tone } from '../../styles/colors';
 import { layoutStyles } from '../../styles/layout';
@@ -36,7 +37,7 @@ export const TimelineRow = ({ entry, onPress }: Props) => {
       <AppText variant="label">{time}</AppText>
       <IconTile {...MARKERS[entry.kind]} size={32} />
       <View style={layoutStyles.fill}>
-        <AppText>{entry.title}</AppText>
+        <AppText>{keepUnitsAttached(entry.title)}</AppText>
         <AppText variant="secondary" color="textSecondary">
           {context}
         </AppText>

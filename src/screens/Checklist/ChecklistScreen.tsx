@@ -30,6 +30,7 @@ export const ChecklistScreen = ({ route }: ScreenProps<'Checklist'>) => {
     (action: ActionItem) =>
       open({
         title: action.text,
+        detail: action.detail,
         caution: action.caution,
         checklistId,
         items: listMedicationItems(checklistId, action),

@@ -1,15 +1,17 @@
 import { View } from 'react-native';
+import { AppButton } from '../../components/common/AppButton';
+import { AppText } from '../../components/common/AppText';
 import { BottomSheet } from '../../components/common/BottomSheet';
 import { Notice } from '../../components/common/Notice';
 import type { Item } from '../../content/schema';
 import { radii } from '../../styles/spacing';
 import { createThemedStyles } from '../../styles/theme';
-import { AppButton } from '../../components/common/AppButton';
 import { CheckRow } from './rows/CheckRow';
 import { MedicationRow } from './rows/MedicationRow';
 
 export interface ItemSheetContent {
   title: string;
+  detail?: string;
   caution?: string;
   checklistId: string;
   /** Medication items and actions that give no drug. */
@@ -23,6 +25,7 @@ interface Props extends ItemSheetContent {
 /** Brings a few rows to the thumb: the doses of an action, or the items that answer a timer. */
 export const ItemSheet = ({
   title,
+  detail,
   caution,
   checklistId,
   items,
@@ -35,6 +38,9 @@ export const ItemSheet = ({
       onDismiss={onClose}
       footer={<AppButton label="Done" isLarge onPress={onClose} />}
     >
+      {detail !== undefined && (
+        <AppText color="textSecondary">{detail}</AppText>
+      )}
       {caution !== undefined && <Notice message={caution} />}
       {items.map(item => (
         <View key={item.id} style={styles.card}>

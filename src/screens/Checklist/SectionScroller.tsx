@@ -30,6 +30,13 @@ export const SectionScroller = ({
   const getOffset = (index: number): number =>
     heightsRef.current.slice(0, index).reduce((sum, height) => sum + height, 0);
 
+  const storeHeight = (index: number, height: number) => {
+    // A screen that another one covers can report a height of 0.
+    if (height > 0) {
+      heightsRef.current[index] = height;
+    }
+  };
+
   const jumpToSection = (index: number) => {
     if (dispatch(verifyPatient('touch'))) {
       setCurrentIndex(index);
@@ -63,9 +70,9 @@ export const SectionScroller = ({
           <View
             key={kind}
             testID={`section-${kind}`}
-            onLayout={event => {
-              heightsRef.current[index] = event.nativeEvent.layout.height;
-            }}
+            onLayout={event =>
+              storeHeight(index, event.nativeEvent.layout.height)
+            }
             style={[
               layoutStyles.column,
               // The last section fills the list, so that its heading can reach the top.

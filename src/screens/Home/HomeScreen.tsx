@@ -1,5 +1,6 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { AppButton } from '../../components/common/AppButton';
 import { AppText } from '../../components/common/AppText';
 import { BrandMark } from '../../components/common/BrandMark';
@@ -10,6 +11,8 @@ import { ScrollContent } from '../../components/common/ScrollContent';
 import { SearchField } from '../../components/common/SearchField';
 import type { ScreenProps } from '../../routes/routes';
 import { useWindowLayout } from '../../shared/hooks/useWindowLayout';
+import { selectRunningChecklistIds } from '../../shared/redux/episodes/selectors';
+import { useAppSelector } from '../../shared/redux/hooks';
 import { layoutStyles } from '../../styles/layout';
 import { spacing } from '../../styles/spacing';
 import { ChecklistGroups } from './ChecklistGroups';
@@ -20,6 +23,19 @@ export const HomeScreen = ({ navigation }: ScreenProps<'Home'>) => {
   const [query, setQuery] = useState('');
   const isLandscape = useWindowLayout() === 'landscape';
   const isSearching = query.trim() !== '';
+
+  // The best match and the running checklists are both at the top of the list.
+  const listRef = useRef<ScrollView>(null);
+  const hasRunningChecklist = useAppSelector(
+    state => selectRunningChecklistIds(state).length > 0,
+  );
+  useFocusEffect(
+    useCallback(() => {
+      if (query !== '' || hasRunningChecklist) {
+        listRef.current?.scrollTo({ y: 0, animated: false });
+      }
+    }, [query, hasRunningChecklist]),
+  );
 
   const searchField = (
     <SearchField
@@ -68,8 +84,7 @@ export const HomeScreen = ({ navigation }: ScreenProps<'Home'>) => {
 
   return (
     <Screen header={header} footer={footer}>
-      {/* A new key returns the list to its top for each query. */}
-      <ScrollContent key={query.trim()} keyboardDismissMode="on-drag">
+      <ScrollContent ref={listRef} keyboardDismissMode="on-drag">
         {isSearching ? (
           <SearchResults query={query} onClear={() => setQuery('')} />
         ) : (

@@ -74,3 +74,11 @@ test('two checklists that time one dose show one timer', () => {
   expect(timers).toHaveLength(2);
   expect(listVisibleTimers(timers, timers.length, 'eclampsia')).toHaveLength(1);
 });
+
+test('an answer in one checklist cancels the timer of the same label in another', () => {
+  const episode = createEpisode(
+    [createRun('amniotic-fluid-embolism'), createRun(ARREST)],
+    [createCheck('afe-start-cpr', 0), createCheck('mca-start-delivery', 3)],
+  );
+  expect(listDueTimes(episode, 'Start delivery')).toEqual([]);
+});

@@ -1,8 +1,10 @@
 import { findItem, getChecklist } from '../../content';
 import type { Item, Timer } from '../../content/schema';
 import { listItemRecords, listMedicationItems } from './itemRecords';
-import type { ChecklistRun, Episode, ItemRecord } from './model';
+import type { ChecklistRun, Episode } from './model';
 import { isRunning } from './runs';
+
+const UPCOMING_TIMER_LIMIT = 3;
 
 export interface ActiveTimer {
   timer: Timer;
@@ -16,39 +18,73 @@ const listTimerItems = (checklistId: string, itemIds: string[]): Item[] =>
 const canRepeat = (checklistId: string, item: Item): boolean =>
   'isRepeatable' in item || listMedicationItems(checklistId, item).length > 0;
 
+/** An item, with the checklist that holds it. */
+type LocatedItem = [checklistId: string, item: Item];
+
+const locateItems = (checklistId: string, itemIds: string[]): LocatedItem[] =>
+  listTimerItems(checklistId, itemIds).map(item => [checklistId, item]);
+
+/**
+ * The timer's own cancel items, and the answers to a timer of the same label in
+ * another checklist: a delivery started under one checklist is started for all.
+ * A recurring timer takes no such answer, which would end its series.
+ */
+const listCancelItems = (
+  { runs }: Episode,
+  checklistId: string,
+  timer: Timer,
+): LocatedItem[] => {
+  const ownItems = locateItems(checklistId, timer.cancelItemIds);
+  const isRecurring = listTimerItems(checklistId, timer.startItemIds).some(
+    item => 'isRepeatable' in item,
+  );
+  if (isRecurring) {
+    return ownItems;
+  }
+  const { patientType } = getChecklist(checklistId);
+  const otherAnswers = runs
+    .map(run => getChecklist(run.checklistId))
+    .filter(
+      other => other.id !== checklistId && other.patientType === patientType,
+    )
+    .flatMap(other =>
+      other.timers
+        .filter(({ label }) => label === timer.label)
+        .flatMap(({ answerItemIds }) => locateItems(other.id, answerItemIds)),
+    );
+  return [...ownItems, ...otherAnswers];
+};
+
 const findDueTime = (
-  { records }: Episode,
+  episode: Episode,
   { checklistId, startedAt }: ChecklistRun,
   timer: Timer,
 ): number | null => {
-  const listRecords = (item: Item): ItemRecord[] =>
-    listItemRecords(records, checklistId, item);
-  const startItems = listTimerItems(checklistId, timer.startItemIds);
+  const { records } = episode;
+  const startItems = locateItems(checklistId, timer.startItemIds);
   // A dose from another checklist starts the timer only if it came during this run.
-  const startIndex = Math.max(
-    -1,
-    ...startItems
-      .flatMap(listRecords)
-      .filter(
-        record =>
-          record.checklistId === checklistId || record.recordedAt >= startedAt,
-      )
-      .map(record => records.indexOf(record)),
-  );
-  const startRecord = records[startIndex];
+  const startRecord = startItems
+    .flatMap(located => listItemRecords(records, ...located))
+    .filter(
+      record =>
+        record.checklistId === checklistId || record.recordedAt >= startedAt,
+    )
+    .sort((a, b) => records.indexOf(a) - records.indexOf(b))
+    .at(-1);
   if (startItems.length > 0 && !startRecord) {
     return null;
   }
 
+  const startIndex = startRecord ? records.indexOf(startRecord) : -1;
   // One-time steps are often checked late, so their order says nothing:
   // "Body born" cancels the timer even when "Head born" is checked after it.
-  const isStartedOnce = !startItems.some(item => canRepeat(checklistId, item));
-  const isCanceled = listTimerItems(checklistId, timer.cancelItemIds).some(
-    item =>
-      listRecords(item).some(
+  const isStartedOnce = !startItems.some(located => canRepeat(...located));
+  const isCanceled = listCancelItems(episode, checklistId, timer).some(
+    located =>
+      listItemRecords(records, ...located).some(
         record =>
-          records.indexOf(record) >= startIndex ||
-          (isStartedOnce && !canRepeat(checklistId, item)),
+          records.indexOf(record) > startIndex ||
+          (isStartedOnce && !canRepeat(...located)),
       ),
   );
   return isCanceled
@@ -78,7 +114,7 @@ export const countDueTimers = (timers: ActiveTimer[], now: number): number =>
   timers.filter(({ dueAt }) => dueAt <= now).length;
 
 /**
- * What a checklist shows: its own timers, and the due ones of other checklists.
+ * What a checklist shows: every due timer, and its own next few.
  * Two checklists can time the same thing from one dose; it is shown once.
  * `timers` is sorted by due time, so its first `dueCount` entries are due.
  */
@@ -92,10 +128,13 @@ export const listVisibleTimers = (
     ownTimers.some(
       own => own.timer.label === timer.label && own.dueAt === dueAt,
     );
-  return timers.filter(
-    (entry, index) =>
-      ownTimers.includes(entry) || (index < dueCount && !isShownAlready(entry)),
-  );
+  const isOwn = (entry: ActiveTimer): boolean => ownTimers.includes(entry);
+  return [
+    ...timers
+      .slice(0, dueCount)
+      .filter(entry => isOwn(entry) || !isShownAlready(entry)),
+    ...timers.slice(dueCount).filter(isOwn).slice(0, UPCOMING_TIMER_LIMIT),
+  ];
 };
 
 /** The rows that a timer's chip opens, with each drug action replaced by its medication items. */

@@ -5,6 +5,11 @@ export const formatCount = (count: number, noun: string): string =>
 export const formatVolume = (volumeMl: number): string =>
   `${volumeMl.toLocaleString('en-US')} mL`;
 
-/** Joins each number to the word after it with a no-break space, so that a line never ends between a dose and its unit. */
+export const NO_BREAK_SPACE = '\u00a0';
+
+/** Joins each number to its unit with a no-break space, so that a line never ends between a dose and its unit. */
 export const keepUnitsAttached = (text: string): string =>
-  text.replace(/([0-9]) (?=[a-z])/gi, '$1\u00a0');
+  text.replace(
+    /([0-9]) (?=(mg|mcg|g|mL|L|mEq|units?|J|kg|min|minutes?|hours?)\b)/g,
+    `$1${NO_BREAK_SPACE}`,
+  );

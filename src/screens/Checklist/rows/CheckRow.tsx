@@ -15,7 +15,7 @@ import {
   toggleItem,
 } from '../../../shared/redux/episodes/recordThunks';
 import { useAppDispatch } from '../../../shared/redux/hooks';
-import { formatCount } from '../../../shared/utils/text';
+import { formatCount, keepUnitsAttached } from '../../../shared/utils/text';
 import { formatClockTime } from '../../../shared/utils/time';
 import { layoutStyles } from '../../../styles/layout';
 import { RepeatSummary } from './RepeatSummary';
@@ -73,7 +73,7 @@ export const CheckRow = memo(({ checklistId, item, onOpenDoses }: Props) => {
                 color={isChecked ? 'textSecondary' : 'text'}
                 style={layoutStyles.fill}
               >
-                {item.text}
+                {keepUnitsAttached(item.text)}
               </AppText>
               <View>
                 {(isChecked || !givesDrug) && <TimeChip time={checkedAt} />}
@@ -82,7 +82,7 @@ export const CheckRow = memo(({ checklistId, item, onOpenDoses }: Props) => {
             </View>
             {item.detail !== undefined && (
               <AppText variant="secondary" color="textSecondary">
-                {item.detail}
+                {keepUnitsAttached(item.detail)}
               </AppText>
             )}
           </View>

@@ -16,7 +16,7 @@ import {
 import { checkFirstTime } from '../../../shared/redux/episodes/recordThunks';
 import { selectRecords } from '../../../shared/redux/episodes/selectors';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
-import { keepUnitsAttached } from '../../../shared/utils/text';
+import { keepUnitsAttached, NO_BREAK_SPACE } from '../../../shared/utils/text';
 import { layoutStyles } from '../../../styles/layout';
 import { DoseHistory } from './DoseHistory';
 import { rowStyles } from './rowStyles';
@@ -69,14 +69,16 @@ export const MedicationRow = memo(
               </AppText>
               <AppText variant="dose" color="medication">
                 {keepUnitsAttached(dose)}{' '}
-                <AppText variant="rowTitle">{route}</AppText>
+                <AppText variant="rowTitle">
+                  {route.replaceAll(' ', NO_BREAK_SPACE)}
+                </AppText>
               </AppText>
               <AppText variant="secondary" color="textSecondary">
-                {interval}
+                {keepUnitsAttached(interval)}
               </AppText>
               {maximumDoseText !== undefined && (
                 <AppText variant="secondary" color="textSecondary">
-                  {maximumDoseText}
+                  {keepUnitsAttached(maximumDoseText)}
                 </AppText>
               )}
             </View>

@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: spacing.xs,
   },
-  text: { flexGrow: 1 },
+  text: { flexGrow: 1, flexBasis: 96 },
 });

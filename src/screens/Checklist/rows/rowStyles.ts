@@ -11,7 +11,12 @@ export const rowStyles = StyleSheet.create({
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  link: { flexDirection: 'row', alignItems: 'center', marginRight: -6 },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: spacing.xs,
+    marginRight: -6,
+  },
   /** Content below the row's target. */
   footer: {
     gap: spacing.sm,
