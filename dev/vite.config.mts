@@ -40,6 +40,12 @@ const createWorkletsPlugin = (): Plugin => ({
 
 const moduleTypes = { '.js': 'jsx', '.ttf': 'dataurl' } as const;
 
+const apiProxy = {
+  target: `http://127.0.0.1:${process.env.API_PORT ?? 8000}`,
+  ws: true,
+  rewrite: (path: string) => path.replace(/^\/api/, ''),
+};
+
 export default defineConfig(({ mode }) => {
   const define = {
     global: 'globalThis',
@@ -64,6 +70,11 @@ export default defineConfig(({ mode }) => {
       chunkSizeWarningLimit: 10_000,
       rolldownOptions: { moduleTypes },
     },
-    server: { host: '127.0.0.1', port: 5173, strictPort: true },
+    server: {
+      host: '127.0.0.1',
+      port: 5173,
+      strictPort: true,
+      proxy: { '/api/': apiProxy },
+    },
   };
 });

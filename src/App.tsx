@@ -8,6 +8,7 @@ import { Provider } from 'react-redux';
 import { DueTimerAlert } from './components/lifecycle/DueTimerAlert';
 import { LaunchGate } from './components/lifecycle/LaunchGate';
 import { PatientWatcher } from './components/lifecycle/PatientWatcher';
+import { PhoneBookSync } from './components/lifecycle/PhoneBookSync';
 import { StorageFlusher } from './components/lifecycle/StorageFlusher';
 import { AppNavigator } from './routes/AppNavigator';
 import { ErrorFallbackScreen } from './screens/ErrorFallback/ErrorFallbackScreen';
@@ -49,6 +50,7 @@ export const App = ({ services }: Props) => (
       <ErrorBoundary FallbackComponent={ErrorFallbackScreen}>
         <PatientWatcher />
         <DueTimerAlert />
+        <PhoneBookSync />
         <AppNavigator />
       </ErrorBoundary>
     </LaunchGate>

@@ -1,11 +1,18 @@
-/** In-memory services whose methods are spies. Reuse one set to restart the app on the same device. */
-export const createTestServices = () => {
+import { createFakeBackend } from '../fakeBackend';
+
+/**
+ * In-memory services whose device methods are spies. Reuse one set to restart
+ * the app on the same device, and one `backend` for several devices.
+ */
+export const createTestServices = (backend = createFakeBackend()) => {
   const storedValues = new Map<string, string>();
   const networkListeners = new Set<(isConnected: boolean) => void>();
   let isConnected = true;
   let token: string | null = null;
 
   return {
+    backend,
+    api: backend.api,
     storedValues,
     setConnected(value: boolean) {
       isConnected = value;

@@ -1,3 +1,5 @@
+import type { PhoneBookApi } from './api/types';
+
 export type Unsubscribe = () => void;
 
 export interface KeyValueStorage {
@@ -68,4 +70,6 @@ export interface DeviceServices {
   splashScreen: SplashScreen;
 }
 
-export type Services = DeviceServices;
+export interface Services extends DeviceServices {
+  api: PhoneBookApi;
+}

@@ -14,6 +14,16 @@ import { createGuardedStorage } from './persistence/guardedStorage';
 import { persistSlice } from './persistence/persistSlice';
 import { readStarted, storageSlice } from './persistence/storageSlice';
 import { storedFormats } from './persistence/storedFormats';
+import {
+  personalEntriesFormat,
+  personalEntriesSlice,
+} from './phoneBook/personalEntriesSlice';
+import { sessionFormat, sessionSlice } from './phoneBook/sessionSlice';
+import {
+  sharedEntriesFormat,
+  sharedEntriesSlice,
+} from './phoneBook/sharedEntriesSlice';
+import { syncSlice } from './phoneBook/syncSlice';
 
 const createRootReducer = (storage: KeyValueStorage) =>
   combineReducers({
@@ -24,7 +34,19 @@ const createRootReducer = (storage: KeyValueStorage) =>
     ),
     episodes: persistSlice(episodesSlice.reducer, episodesFormat, storage),
     overlays: overlaysSlice.reducer,
+    personalEntries: persistSlice(
+      personalEntriesSlice.reducer,
+      personalEntriesFormat,
+      storage,
+    ),
+    session: persistSlice(sessionSlice.reducer, sessionFormat, storage),
+    sharedEntries: persistSlice(
+      sharedEntriesSlice.reducer,
+      sharedEntriesFormat,
+      storage,
+    ),
     storage: storageSlice.reducer,
+    sync: syncSlice.reducer,
   });
 
 export const createAppStore = (services: Services) => {
