@@ -1,4 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PhoneEntryValues } from '../services/api/types';
 
 export type RootStackParams = {
   Disclaimer: undefined;
@@ -12,6 +13,14 @@ export type RootStackParams = {
   Timeline: undefined;
   Events: undefined;
   PhoneBook: undefined;
+  PhoneEntryEditor: {
+    /** The entry to edit. Without it the editor adds one, starting from `initialValues`. */
+    entryId?: string;
+    initialValues?: Partial<PhoneEntryValues>;
+  };
+  SignIn: undefined;
+  Import: undefined;
+  History: undefined;
   Settings: undefined;
   HowTo: undefined;
   EarlierEvent: { episodeId: string };

@@ -9,6 +9,7 @@ import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { SearchField } from '../../components/common/SearchField';
+import { SignedOutNotice } from '../../components/phone/SignedOutNotice';
 import type { ScreenProps } from '../../routes/routes';
 import { useWindowLayout } from '../../shared/hooks/useWindowLayout';
 import { selectRunningChecklistIds } from '../../shared/redux/episodes/selectors';
@@ -89,6 +90,7 @@ export const HomeScreen = ({ navigation }: ScreenProps<'Home'>) => {
           <SearchResults query={query} onClear={() => setQuery('')} />
         ) : (
           <>
+            <SignedOutNotice />
             <EventSummary />
             <ChecklistGroups />
           </>

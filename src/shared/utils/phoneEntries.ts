@@ -10,6 +10,12 @@ export interface PhoneEntry extends PhoneEntryValues {
   updatedAt: string;
 }
 
+/** Prefills the editor for a unit's first number. */
+export const BLOOD_BANK_VALUES: Partial<PhoneEntryValues> = {
+  label: 'Blood Bank',
+  category: 'blood_bank',
+};
+
 /** "555 0100 ext. 12 · House phone 55". */
 export const formatEntryNumbers = (values: PhoneEntryValues): string =>
   [

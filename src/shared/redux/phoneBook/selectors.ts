@@ -8,7 +8,7 @@ import { selectPendingOrder, selectSyncStatus } from './syncSlice';
 const NO_ENTRIES: PhoneEntry[] = [];
 
 /** Whether the cache belongs to the current session. */
-export const selectHasSharedCache = (state: RootState): boolean =>
+const selectHasSharedCache = (state: RootState): boolean =>
   state.sharedEntries.sessionId === selectSession(state)?.id;
 
 export const selectLastSyncAt = (state: RootState): string | null =>
@@ -17,7 +17,7 @@ export const selectLastSyncAt = (state: RootState): string | null =>
 const selectCachedEntries = (state: RootState): PhoneEntry[] =>
   selectHasSharedCache(state) ? state.sharedEntries.entries : NO_ENTRIES;
 
-export const selectSharedEntries = createSelector(
+const selectSharedEntries = createSelector(
   [selectCachedEntries, selectPendingOrder],
   (entries, pendingOrder) => sortByIds(entries, pendingOrder ?? []),
 );
@@ -35,3 +35,9 @@ export const selectEntry = (
 
 export const selectCanEditShared = (state: RootState): boolean =>
   selectIsSignedIn(state) && selectSyncStatus(state) === 'succeeded';
+
+/** The session's first download is in flight. */
+export const selectIsDownloading = (state: RootState): boolean =>
+  selectIsSignedIn(state) &&
+  selectSyncStatus(state) === 'pending' &&
+  !selectHasSharedCache(state);

@@ -1,0 +1,48 @@
+import { ConfirmDialog } from '../../components/common/ConfirmDialog';
+import { EntryVersion } from '../../components/phone/EntryVersion';
+import type {
+  PhoneEntryChange,
+  PhoneEntryValues,
+} from '../../services/api/types';
+import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
+import { toastShown } from '../../shared/redux/overlaysSlice';
+import { selectEntry } from '../../shared/redux/phoneBook/selectors';
+import {
+  restoreChange,
+  showFailure,
+} from '../../shared/redux/phoneBook/sharedEntryThunks';
+
+interface Props {
+  change: PhoneEntryChange;
+  restoredValues: PhoneEntryValues;
+  onClose: () => void;
+}
+
+export const RestoreDialog = ({ change, restoredValues, onClose }: Props) => {
+  const dispatch = useAppDispatch();
+  const currentEntry = useAppSelector(state =>
+    selectEntry(state, change.entryId),
+  );
+  const { label } = restoredValues;
+  const restoreEntry = async () => {
+    onClose();
+    try {
+      await dispatch(restoreChange(change.id));
+      dispatch(toastShown({ message: `${label} is restored` }));
+    } catch (error) {
+      dispatch(showFailure(`${label} was not restored.`, error));
+    }
+  };
+  return (
+    <ConfirmDialog
+      title={`Restore ${label}?`}
+      message="This changes every device that uses the institution login."
+      confirmLabel="Restore"
+      onConfirm={restoreEntry}
+      onCancel={onClose}
+    >
+      {currentEntry && <EntryVersion caption="Now" values={currentEntry} />}
+      <EntryVersion caption="After restoring" values={restoredValues} />
+    </ConfirmDialog>
+  );
+};
