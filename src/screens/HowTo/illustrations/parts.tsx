@@ -12,6 +12,7 @@ const APPEARANCES = {
   filled: { color: 'onPrimary', background: 'primary' },
   tonal: { color: 'primary', background: 'primaryContainer' },
   outlined: { color: 'primary', background: 'surface', border: 'primary' },
+  plain: { color: 'textSecondary', background: 'surface' },
   field: { color: 'text', background: 'background' },
   dark: { color: 'onTimer', background: 'timerBackground' },
   warning: { color: 'warning', background: 'warningContainer' },
