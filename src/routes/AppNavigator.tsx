@@ -8,6 +8,7 @@ import { EarlierEventScreen } from '../screens/Events/EarlierEventScreen';
 import { EventsScreen } from '../screens/Events/EventsScreen';
 import { HistoryScreen } from '../screens/History/HistoryScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
+import { HowToScreen } from '../screens/HowTo/HowToScreen';
 import { ImportScreen } from '../screens/Import/ImportScreen';
 import { PhoneBookScreen } from '../screens/PhoneBook/PhoneBookScreen';
 import { PhoneEntryEditorScreen } from '../screens/PhoneEntryEditor/PhoneEntryEditorScreen';
@@ -66,6 +67,7 @@ export const AppNavigator = () => {
                 name="Settings"
                 getComponent={() => SettingsScreen}
               />
+              <Stack.Screen name="HowTo" getComponent={() => HowToScreen} />
               {isSignedIn && (
                 <>
                   <Stack.Screen

@@ -170,7 +170,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.control,
     backgroundColor: colors.background,
   },
-  internalCodeLabel: { flexGrow: 1 },
+  internalCodeLabel: { flex: 1, minWidth: 80 },
   buttons: { flexDirection: 'row', gap: spacing.md },
   tallButton: { minHeight: 64 },
   wideButton: { flex: 2 },

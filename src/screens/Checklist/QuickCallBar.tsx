@@ -11,10 +11,7 @@ import { CATEGORY_ICONS } from '../../components/phone/categoryIcons';
 import type { Checklist } from '../../content/schema';
 import { useAppSelector } from '../../shared/redux/hooks';
 import { selectAllEntries } from '../../shared/redux/phoneBook/selectors';
-import {
-  BLOOD_BANK_VALUES,
-  type PhoneEntry,
-} from '../../shared/utils/phoneEntries';
+import { BLOOD_BANK_VALUES } from '../../shared/utils/phoneEntries';
 import { listQuickCallEntries } from '../../shared/utils/quickCall';
 import { layoutStyles } from '../../styles/layout';
 import { radii, sizes, spacing } from '../../styles/spacing';
@@ -31,19 +28,15 @@ interface Props {
   isInSideRail: boolean;
 }
 
-/** Whether one row of tiles holds every label in two lines without breaking a word. */
-const useFitsOneRow = (entries: PhoneEntry[]): boolean => {
-  const { width, fontScale } = useWindowDimensions();
-  const tilesWidth =
-    Math.min(width, sizes.contentWidth) - sizes.touchTarget - 2 * spacing.sm;
-  const lineLength =
-    (tilesWidth / entries.length - 2 * spacing.xs) /
-    (CHARACTER_WIDTH * Math.min(fontScale, BAR_FONT_SCALE_LIMIT));
-  return entries.every(
-    ({ label }) =>
-      label.length <= lineLength * MAXIMUM_LINE_COUNT &&
-      label.split(' ').every(word => word.length <= lineLength),
+/** An estimate of the narrowest tile that holds `label` in two lines without breaking a word. */
+const getMinimumTileWidth = (label: string, fontScale: number): number => {
+  const lineLength = Math.max(
+    label.length / MAXIMUM_LINE_COUNT,
+    ...label.split(' ').map(word => word.length),
   );
+  const textWidth =
+    lineLength * CHARACTER_WIDTH * Math.min(fontScale, BAR_FONT_SCALE_LIMIT);
+  return Math.max(sizes.touchTarget, textWidth + spacing.xs);
 };
 
 /** Labels wrap and are never truncated: "OB Code Team A" and "OB Code Team B" must differ. */
@@ -55,7 +48,14 @@ export const QuickCallBar = ({ checklist, isInSideRail }: Props) => {
     state => listQuickCallEntries(selectAllEntries(state), checklist),
     shallowEqual,
   );
-  const isGrid = !useFitsOneRow(entries) && !isInSideRail;
+  const { width, fontScale } = useWindowDimensions();
+  const rowWidth = entries.reduce(
+    (sum, { label }) =>
+      sum + getMinimumTileWidth(label, fontScale) + spacing.xs,
+    sizes.touchTarget + 2 * spacing.sm,
+  );
+  const isGrid =
+    !isInSideRail && rowWidth > Math.min(width, sizes.contentWidth);
 
   return (
     <View
@@ -73,7 +73,9 @@ export const QuickCallBar = ({ checklist, isInSideRail }: Props) => {
             style={[
               styles.tile,
               isInSideRail ? styles.railTile : styles.rowTile,
-              isGrid && styles.gridTile,
+              isGrid
+                ? styles.gridTile
+                : { minWidth: getMinimumTileWidth(label, fontScale) },
             ]}
           >
             {!isGrid && <Icon name={CATEGORY_ICONS[category]} size={22} />}

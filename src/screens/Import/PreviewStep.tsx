@@ -8,7 +8,7 @@ import { Notice } from '../../components/common/Notice';
 import { ListHeading } from '../../components/phone/ListHeading';
 import { listStyles } from '../../components/phone/listStyles';
 import type { ImportPreview, ImportRow } from '../../services/api/types';
-import { formatCount } from '../../shared/utils/text';
+import { formatCount, keepUnitsAttached } from '../../shared/utils/text';
 import { ImportFrame } from './ImportFrame';
 import { PreviewRow } from './PreviewRow';
 
@@ -69,7 +69,9 @@ export const PreviewStep = (props: Props) => {
           icon="file-table-outline"
           title={fileName}
           subtitle={sections
-            .map(({ data, noun }) => `${data.length} ${noun}`)
+            .map(({ data, noun }) =>
+              keepUnitsAttached(`${data.length} ${noun}`),
+            )
             .join(' · ')}
           trailing={
             <AppButton

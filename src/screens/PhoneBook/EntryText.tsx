@@ -17,8 +17,15 @@ export const EntryText = ({ entry }: { entry: PhoneEntry }) => (
       {entry.scope === 'shared' && <SharedBadge />}
     </View>
     <AppText variant="secondary" color="textSecondary">
-      {formatEntryDetails(entry)}
+      {formatEntryDetails(
+        entry.number === '' ? entry : { ...entry, internalCode: null },
+      )}
     </AppText>
+    {entry.number !== '' && entry.internalCode !== null && (
+      <AppText variant="secondary" color="textSecondary">
+        House phone {entry.internalCode}
+      </AppText>
+    )}
   </View>
 );
 

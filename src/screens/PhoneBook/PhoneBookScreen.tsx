@@ -5,6 +5,7 @@ import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
 import { FooterActions } from '../../components/common/FooterActions';
+import { GroupLabel } from '../../components/common/GroupLabel';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { SearchField } from '../../components/common/SearchField';
@@ -122,9 +123,12 @@ export const PhoneBookScreen = ({ navigation }: ScreenProps<'PhoneBook'>) => {
     ListFooterComponent: (
       <View style={listStyles.block}>
         {!isSignedIn && !isSearching && (
-          <Card>
-            <SignInRow />
-          </Card>
+          <>
+            <GroupLabel>Institution</GroupLabel>
+            <Card>
+              <SignInRow />
+            </Card>
+          </>
         )}
         {isSignedIn && isEmpty && !isDownloading && <SharedTools />}
       </View>

@@ -12,6 +12,10 @@ import { checklists } from '../../content';
 import { layoutStyles } from '../../styles/layout';
 import { spacing } from '../../styles/spacing';
 
+const SORTED_CHECKLISTS = [...checklists].sort((a, b) =>
+  a.title.localeCompare(b.title),
+);
+
 interface Props {
   /** May hold ids that this app version lacks. They are kept. */
   checklistIds: string[];
@@ -34,7 +38,7 @@ export const LinkedChecklistsField = ({ checklistIds, onChange }: Props) => {
           title="Linked checklists"
           subtitle={
             formatLinkedChecklists(checklistIds) ||
-            'None. Link one to show this number first on it.'
+            'Show it first on a checklist'
           }
           onPress={() => {
             Keyboard.dismiss();
@@ -49,7 +53,7 @@ export const LinkedChecklistsField = ({ checklistIds, onChange }: Props) => {
           footer={<AppButton label="Done" onPress={() => setIsOpen(false)} />}
         >
           <View>
-            {checklists.map(({ id, title }) => (
+            {SORTED_CHECKLISTS.map(({ id, title }) => (
               <Touchable
                 key={id}
                 role="checkbox"
