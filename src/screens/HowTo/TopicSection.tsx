@@ -29,22 +29,22 @@ export const TopicSection = ({ topic }: { topic: Topic }) => {
             testID="illustration"
             style={[styles.illustration, isWide && styles.wideIllustration]}
           >
-            <View style={styles.tag}>
-              <AppText variant="caption" color="textSecondary" isInBar>
-                Example
-              </AppText>
+            <AppText variant="caption" color="textSecondary" isInBar>
+              Example
+            </AppText>
+            <View style={styles.sample}>
+              <Illustration />
             </View>
-            <Illustration />
           </View>
           <View style={[styles.steps, isWide && layoutStyles.fill]}>
             {steps.map((step, index) => (
               <Step key={step} number={index + 1} text={step} />
             ))}
-            {note !== undefined && (
-              <Notice tone="primary" icon="information" message={note} />
-            )}
           </View>
         </View>
+        {note !== undefined && (
+          <Notice tone="primary" icon="information" message={note} />
+        )}
       </View>
     </Card>
   );
@@ -66,7 +66,7 @@ const Step = ({ number, text }: { number: number; text: string }) => {
           index % 2 === 0 ? (
             part
           ) : (
-            <AppText key={index} variant="button" color="primary">
+            <AppText key={index} variant="button">
               {part}
             </AppText>
           ),
@@ -80,9 +80,9 @@ const useStyles = createThemedStyles(colors => ({
   section: { gap: spacing.md, padding: spacing.md, paddingBottom: spacing.lg },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   body: { gap: spacing.lg },
-  wideBody: { flexDirection: 'row', alignItems: 'flex-start' },
+  wideBody: { flexDirection: 'row' },
   illustration: {
-    gap: spacing.sm,
+    gap: spacing.xs,
     padding: 10,
     paddingTop: spacing.xs,
     borderRadius: radii.card,
@@ -93,7 +93,7 @@ const useStyles = createThemedStyles(colors => ({
     pointerEvents: 'none',
   },
   wideIllustration: { width: '50%' },
-  tag: { marginBottom: -spacing.xs, marginLeft: 2 },
+  sample: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
   steps: { gap: 10 },
   step: { flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
   number: {

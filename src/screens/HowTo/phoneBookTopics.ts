@@ -18,7 +18,7 @@ export const NUMBER_TOPICS: Topic[] = [
     steps: [
       'Each checklist shows up to four of your numbers for that emergency. Tap one, or [All] for the whole [Phone Book].',
       'Check the name and number, then tap [Call]. An extension is dialed for you after a pause.',
-      'On a device that cannot call, read the number out or tap [Copy].',
+      'On a device that cannot call, dial from another phone or tap [Copy].',
     ],
   },
   {
@@ -27,7 +27,7 @@ export const NUMBER_TOPICS: Topic[] = [
     Illustration: AddNumberIllustration,
     steps: [
       'In [Phone Book], tap [Add number], or [Add] if it is your first.',
-      'Fill in [Label] and [Number], and pick a [Category]. That puts it on the checklists that need it.',
+      'Fill in [Label] and [Number], and pick a [Category]. A blood bank or code team then shows on the checklists that need it.',
       'To show it first on a checklist, pick that one under [Linked checklists].',
       'Tap [Save].',
     ],
@@ -61,7 +61,7 @@ export const SHARING_TOPICS: Topic[] = [
     icon: 'hospital-building',
     Illustration: SharedLoginIllustration,
     steps: [
-      'Get your unit’s login from your educator or manager. In [Phone Book], tap [Sign in].',
+      'Get your unit’s login from your educator or manager. Tap [Sign in] at the end of the [Phone Book].',
       'The unit’s numbers arrive marked [Shared], and update by themselves.',
       'To add one for everybody, pick [Shared] under [Who sees it]. A [Personal] number stays on this device.',
       'If someone changed a number while you were editing it, you see both versions. [Save mine] replaces theirs.',

@@ -103,18 +103,21 @@ export const ClockIllustration = () => (
 
 export const LabIllustration = () => {
   const item = getSampleItem('pph-lab-fibrinogen');
-  const prompts = ('labOptions' in item && item.criticalLabPrompts) || {};
-  return Object.entries(prompts)
-    .slice(0, 1)
-    .map(([labValue, prompt]) => (
-      <Panel key={labValue}>
-        <CheckLine text={item.text} time={getSampleTime(31)} />
-        <SampleControl label={labValue} appearance="criticalField">
-          <Icon name="menu-down" color="critical" />
-        </SampleControl>
-        <Notice tone="critical" message={`Critical: ${prompt}`} />
-      </Panel>
-    ));
+  const [criticalResult] =
+    'labOptions' in item ? Object.entries(item.criticalLabPrompts ?? {}) : [];
+  if (!criticalResult) {
+    throw new Error(`item '${item.id}' has no criticalLabPrompts`);
+  }
+  const [labValue, prompt] = criticalResult;
+  return (
+    <Panel>
+      <CheckLine text={item.text} time={getSampleTime(31)} />
+      <SampleControl label={labValue} appearance="criticalField">
+        <Icon name="menu-down" color="critical" />
+      </SampleControl>
+      <Notice tone="critical" message={`Critical: ${prompt}`} />
+    </Panel>
+  );
 };
 
 export const DoseIllustration = () => {
@@ -122,7 +125,8 @@ export const DoseIllustration = () => {
   if (!('medication' in item)) {
     throw new Error(`item '${item.id}' is not a medication`);
   }
-  const { drug, dose, route, interval, caution } = item.medication;
+  const { drug, dose, route, interval, maximumDoseText, caution } =
+    item.medication;
   return (
     <Panel>
       <View>
@@ -132,7 +136,9 @@ export const DoseIllustration = () => {
           <AppText variant="rowTitle">{route}</AppText>
         </AppText>
         <AppText variant="secondary" color="textSecondary">
-          {keepUnitsAttached(interval)}
+          {keepUnitsAttached(
+            [interval, maximumDoseText].filter(Boolean).join('\n'),
+          )}
         </AppText>
       </View>
       {caution !== undefined && <Notice message={caution} />}

@@ -8,6 +8,12 @@ import { radii, spacing } from '../../../styles/spacing';
 import { useColors } from '../../../styles/theme';
 import type { TextVariant } from '../../../styles/typography';
 
+interface Appearance {
+  color: ColorName;
+  background: ColorName;
+  border?: ColorName;
+}
+
 const APPEARANCES = {
   filled: { color: 'onPrimary', background: 'primary' },
   tonal: { color: 'primary', background: 'primaryContainer' },
@@ -49,15 +55,13 @@ export const SampleControl = ({
   children,
 }: ControlProps) => {
   const colors = useColors();
+  const isCentered =
+    caption === undefined && children === undefined && appearance !== 'field';
   const {
     color,
     background,
     border = background,
-  }: {
-    color: ColorName;
-    background: ColorName;
-    border?: ColorName;
-  } = APPEARANCES[appearance];
+  }: Appearance = APPEARANCES[appearance];
   return (
     <View
       style={[
@@ -73,13 +77,14 @@ export const SampleControl = ({
       <View
         style={[
           isStacked ? styles.stack : styles.line,
-          caption === undefined && appearance !== 'field' && styles.centered,
+          isCentered && styles.centered,
         ]}
       >
         {icon && <Icon name={icon} color={color} size={18} />}
         <AppText
           variant={variant}
           color={color}
+          isCentered={isCentered}
           isInBar
           style={children ? styles.leadingLabel : styles.label}
         >
