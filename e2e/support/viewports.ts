@@ -1,0 +1,8 @@
+export const VIEWPORTS = {
+  smallPhone: { width: 320, height: 568 },
+  phone: { width: 390, height: 844 },
+  landscapePhone: { width: 844, height: 390 },
+  tablet: { width: 1180, height: 820 },
+};
+
+export const COLOR_SCHEMES = ['light', 'dark'] as const;
