@@ -21,6 +21,7 @@ const createPlatformProject = platform => ({
     '<rootDir>/dev',
     '<rootDir>/scripts',
   ],
+  testPathIgnorePatterns: ['<rootDir>/tests/contract/'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpJest.ts'],
   transform: {
@@ -31,10 +32,17 @@ const createPlatformProject = platform => ({
   ],
 });
 
+const contractProject = {
+  displayName: 'contract',
+  testEnvironment: 'node',
+  roots: ['<rootDir>/tests/contract'],
+  setupFiles: ['<rootDir>/tests/contract/setUpJest.ts'],
+};
+
 // A zone with daylight saving time, so that clock times are the same on every machine.
 process.env.TZ = 'America/New_York';
 
 module.exports = {
-  projects: ['ios', 'android'].map(createPlatformProject),
+  projects: [...['ios', 'android'].map(createPlatformProject), contractProject],
   testTimeout: 60000,
 };

@@ -1,0 +1,62 @@
+import { screen } from '@testing-library/react-native';
+import { renderPhoneBook, signIn } from '../../../dev/testing/phoneBookActions';
+import { advanceTime, pressButton } from '../../../dev/testing/renderApp';
+import { TEST_LOGIN } from '../../../dev/testLogin';
+import { ApiError } from '../../services/api/apiError';
+
+let services;
+
+beforeEach(async () => {
+  services = await renderPhoneBook();
+});
+
+test('a refusal says to check the login', async () => {
+  await signIn('wrong');
+  expect(
+    screen.getByText('Sign-in failed, check the institution login'),
+  ).toBeOnTheScreen();
+});
+
+test('throttling names the delay', async () => {
+  jest
+    .spyOn(services.api, 'signIn')
+    .mockRejectedValue(
+      new ApiError({ kind: 'throttled', retryAfterSeconds: 830 }),
+    );
+  await signIn();
+  expect(screen.getByText(/Try again in 14 minutes/)).toBeOnTheScreen();
+});
+
+test('a timeout shows a retry note and keeps the form', async () => {
+  services.backend.setFault('timeout');
+  await signIn();
+  await advanceTime(10_000);
+  expect(screen.getByText(/took too long.*Try again/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Password')).toHaveDisplayValue(
+    TEST_LOGIN.password,
+  );
+});
+
+test('a keychain failure is reported, and the token is revoked', async () => {
+  const signOut = jest.spyOn(services.api, 'signOut');
+  services.tokenStore.writeToken.mockRejectedValue(new Error('locked'));
+  await signIn();
+  expect(screen.getByText(/secure storage is unavailable/)).toBeOnTheScreen();
+  expect(signOut).toHaveBeenCalledTimes(1);
+});
+
+test('an empty field is reported without a request', async () => {
+  const signInSpy = jest.spyOn(services.api, 'signIn');
+  await signIn('');
+  expect(screen.getByText('Enter the password')).toBeOnTheScreen();
+  expect(signInSpy).not.toHaveBeenCalled();
+});
+
+test('a password manager can fill both fields', async () => {
+  await pressButton('Sign in');
+  expect(screen.getByLabelText('Username').props.autoComplete).toBe('username');
+  expect(screen.getByLabelText('Password').props).toMatchObject({
+    autoComplete: 'current-password',
+    secureTextEntry: true,
+  });
+});
