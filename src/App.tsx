@@ -6,6 +6,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { DueTimerAlert } from './components/lifecycle/DueTimerAlert';
+import { KeepAwakeLock } from './components/lifecycle/KeepAwakeLock';
 import { LaunchGate } from './components/lifecycle/LaunchGate';
 import { PatientWatcher } from './components/lifecycle/PatientWatcher';
 import { PhoneBookSync } from './components/lifecycle/PhoneBookSync';
@@ -50,6 +51,7 @@ export const App = ({ services }: Props) => (
       <ErrorBoundary FallbackComponent={ErrorFallbackScreen}>
         <PatientWatcher />
         <DueTimerAlert />
+        <KeepAwakeLock />
         <PhoneBookSync />
         <AppNavigator />
       </ErrorBoundary>

@@ -30,4 +30,10 @@ export const createRun = (checklistId: string, overrides = {}) => ({
 export const createEpisode = (
   runs: ReturnType<typeof createRun>[],
   records: ReturnType<typeof createCheck>[] = [],
-) => ({ id: `episode-${++idCount}`, lastActiveAt: 0, runs, records });
+) => ({
+  id: `episode-${++idCount}`,
+  lastActiveAt: 0,
+  unconfirmedSince: null,
+  runs,
+  records,
+});

@@ -22,6 +22,15 @@ export const getChecklist = (checklistId: string): Checklist => {
   return checklist;
 };
 
+export const getSectionItems = ({
+  sections: [action, consider, lab, medication],
+}: Checklist) => ({
+  action: action.items,
+  consider: consider.items,
+  lab: lab.items,
+  medication: medication.items,
+});
+
 export const listItems = (checklist: Checklist): Item[] =>
   checklist.sections.flatMap((section): Item[] => section.items);
 

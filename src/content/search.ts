@@ -1,5 +1,5 @@
 import MiniSearch, { type SearchOptions } from 'minisearch';
-import { checklists, getChecklist } from './index';
+import { checklists, getChecklist, getSectionItems } from './index';
 import type { Checklist } from './schema';
 
 const LEADING_KEYWORD_COUNT = 4;
@@ -26,8 +26,8 @@ const createDocument = (checklist: Checklist) => ({
   leadingKeywords: checklist.keywords.slice(0, LEADING_KEYWORD_COUNT).join(' '),
   keywords: checklist.keywords.slice(LEADING_KEYWORD_COUNT).join(' '),
   summary: checklist.summary,
-  drugs: checklist.sections[3].items
-    .map(item => item.medication.drugId)
+  drugs: getSectionItems(checklist)
+    .medication.map(item => item.medication.drugId)
     .join(' '),
 });
 

@@ -1,13 +1,13 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { PhoneEntryValues } from '../services/api/types';
+import type { Continuation } from '../shared/episode/model';
 
 export type RootStackParams = {
   Disclaimer: undefined;
   Home: undefined;
   Checklist: {
     checklistId: string;
-    /** The episode that was already under way when Home opened the checklist. */
-    continuedEpisodeId?: string;
+    continuation?: Continuation;
   };
   References: { checklistId: string };
   Timeline: undefined;

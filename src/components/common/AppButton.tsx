@@ -4,11 +4,11 @@ import type { ColorName } from '../../styles/colors';
 import { radii, sizes, spacing } from '../../styles/spacing';
 import { useColors } from '../../styles/theme';
 import { AppText } from './AppText';
+import { createPressHandler, type PressProps } from './doubleTap';
 import { Icon, type IconName } from './Icon';
 
-interface Props {
+interface Props extends PressProps {
   label: string;
-  onPress: () => void;
   variant?: 'filled' | 'tonal' | 'outlined' | 'text';
   color?: ColorName;
   icon?: IconName;
@@ -25,6 +25,7 @@ interface Props {
 export const AppButton = ({
   label,
   onPress,
+  ignoresDoubleTap,
   variant = 'filled',
   color = 'primary',
   icon,
@@ -42,7 +43,7 @@ export const AppButton = ({
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
+      onPress={createPressHandler({ onPress, ignoresDoubleTap })}
       borderless
       style={[
         styles.button,

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useModalBounds } from '../../shared/hooks/useModalBounds';
 import { useModalRegistration } from '../../shared/hooks/useModalRegistration';
 import { layoutStyles } from '../../styles/layout';
 import { radii, sizes, spacing } from '../../styles/spacing';
@@ -33,6 +34,7 @@ export const BottomSheet = ({
 }: Props) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { width, maxHeight } = useModalBounds(sizes.sheetWidth, 0);
   useModalRegistration();
   return (
     <Portal>
@@ -41,9 +43,9 @@ export const BottomSheet = ({
         onDismiss={onDismiss}
         overlayAccessibilityLabel="Dismiss"
         style={styles.wrapper}
-        contentContainerStyle={styles.container}
+        contentContainerStyle={[styles.container, { width }]}
       >
-        <KeyboardAvoidingView behavior="padding" style={styles.shrinkable}>
+        <View style={[styles.toastArea, { maxHeight }]}>
           <View
             role="dialog"
             aria-label={title}
@@ -75,7 +77,7 @@ export const BottomSheet = ({
             {footer && <View style={styles.content}>{footer}</View>}
           </View>
           <Toast edge="top" />
-        </KeyboardAvoidingView>
+        </View>
       </Modal>
     </Portal>
   );
@@ -87,12 +89,9 @@ const useStyles = createThemedStyles(colors => ({
   wrapper: { justifyContent: 'flex-end', marginBottom: 0 },
   container: {
     alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.sheetWidth,
-    maxHeight: '100%',
     shadowOpacity: 0,
   },
-  shrinkable: { flexShrink: 1, paddingTop: TOAST_AREA_HEIGHT },
+  toastArea: { paddingTop: TOAST_AREA_HEIGHT },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radii.sheet,

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import { useModalBounds } from '../../shared/hooks/useModalBounds';
 import { useModalRegistration } from '../../shared/hooks/useModalRegistration';
 import { radii, spacing } from '../../styles/spacing';
 import { AppButton } from './AppButton';
 import { AppText } from './AppText';
+
+const DIALOG_WIDTH = 420;
 
 interface Props {
   title: string;
@@ -29,11 +32,16 @@ export const ConfirmDialog = ({
   onCancel,
   children,
 }: Props) => {
+  const { width, maxHeight } = useModalBounds(DIALOG_WIDTH, spacing.lg);
   useModalRegistration();
   return (
     <Portal>
-      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
-        <View role="alertdialog" aria-label={title} style={styles.body}>
+      <Dialog visible onDismiss={onCancel} style={[styles.dialog, { width }]}>
+        <View
+          role="alertdialog"
+          aria-label={title}
+          style={[styles.body, { maxHeight: maxHeight - 2 * spacing.xl }]}
+        >
           <ScrollView contentContainerStyle={styles.content}>
             <AppText role="heading" variant="title">
               {title}
@@ -64,14 +72,11 @@ export const ConfirmDialog = ({
 const styles = StyleSheet.create({
   dialog: {
     alignSelf: 'center',
-    width: '90%',
-    maxWidth: 420,
-    maxHeight: '92%',
     marginHorizontal: 0,
     marginVertical: 0,
     borderRadius: radii.sheet,
   },
-  body: { flexShrink: 1, gap: spacing.lg, padding: 20, paddingTop: 0 },
+  body: { gap: spacing.lg, padding: 20, paddingTop: 0 },
   content: { gap: spacing.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, minWidth: 110 },

@@ -1,6 +1,7 @@
-import { Fragment } from 'react';
-import { View } from 'react-native';
+import { Fragment, useEffect } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
 import { Menu } from 'react-native-paper';
+import { useModalRegistration } from '../../shared/hooks/useModalRegistration';
 import { layoutStyles } from '../../styles/layout';
 import { radii, sizes, spacing } from '../../styles/spacing';
 import { createThemedStyles } from '../../styles/theme';
@@ -23,7 +24,6 @@ interface Props {
   options: DropdownOption[];
   isOpen: boolean;
   onOpen: () => void;
-  /** Must keep its identity: Paper's Menu loses its back handler when it changes. */
   onClose: () => void;
 }
 
@@ -67,6 +67,7 @@ export const Dropdown = ({
       onDismiss={onClose}
       contentStyle={styles.menu}
     >
+      <OpenMenuEffects onClose={onClose} />
       <AppText variant="label" color="lab" style={styles.title}>
         {title}
       </AppText>
@@ -76,6 +77,7 @@ export const Dropdown = ({
             <View style={styles.divider} />
             <Touchable
               role="menuitem"
+              ignoresDoubleTap
               aria-label={option.label}
               onPress={() => {
                 onClose();
@@ -103,6 +105,24 @@ export const Dropdown = ({
       </View>
     </Menu>
   );
+};
+
+/** Paper's Menu closes on Android's back button but lets the navigator go back as well. */
+const OpenMenuEffects = ({ onClose }: Pick<Props, 'onClose'>) => {
+  useModalRegistration();
+  useEffect(() => {
+    if (Platform.OS === 'android') {
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          onClose();
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }
+  }, [onClose]);
+  return null;
 };
 
 const useStyles = createThemedStyles(colors => ({

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 import type { ColorName } from '../../styles/colors';
+import type { PressProps } from './doubleTap';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-interface Props {
+interface Props extends PressProps {
   icon: IconName;
   accessibilityLabel: string;
-  onPress: () => void;
   color?: ColorName;
   isDisabled?: boolean;
 }
@@ -14,14 +14,14 @@ interface Props {
 export const IconButton = ({
   icon,
   accessibilityLabel,
-  onPress,
   color = 'text',
   isDisabled,
+  ...pressProps
 }: Props) => (
   <Touchable
     aria-label={accessibilityLabel}
     disabled={isDisabled}
-    onPress={() => onPress()}
+    {...pressProps}
     style={styles.button}
   >
     <Icon name={icon} color={color} />

@@ -43,7 +43,7 @@ export const ListRow = ({
     <Touchable
       aria-label={title}
       accessibilityHint={subtitle}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.row}
     >
       {content}

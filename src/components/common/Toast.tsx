@@ -58,6 +58,7 @@ export const Toast = ({ edge }: Props) => {
       {undoAction && (
         <AppButton
           label="Undo"
+          ignoresDoubleTap
           variant="text"
           color={isWarning ? 'onPrimary' : 'timerAccent'}
           onPress={() => {

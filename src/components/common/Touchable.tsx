@@ -6,16 +6,24 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { sizes } from '../../styles/spacing';
+import { createPressHandler, type PressProps } from './doubleTap';
 
-interface Props extends Omit<PressableProps, 'style'> {
+interface Props
+  extends Omit<PressableProps, 'style' | 'onPress'>, Partial<PressProps> {
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a glove-sized target that shows when it is pressed. */
-export const Touchable = ({ style, ...pressableProps }: Props) => (
+export const Touchable = ({
+  style,
+  onPress,
+  ignoresDoubleTap,
+  ...pressableProps
+}: Props) => (
   <Pressable
     role="button"
     {...pressableProps}
+    onPress={createPressHandler({ onPress, ignoresDoubleTap })}
     style={({ pressed }) => [
       styles.target,
       style,

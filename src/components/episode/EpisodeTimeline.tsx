@@ -67,16 +67,28 @@ export const EpisodeTimeline = ({ episode, onSelectEntry }: Props) => {
   );
 };
 
-export const CopyTimelineButton = ({ episode }: Pick<Props, 'episode'>) => {
+interface CopyProps {
+  episode: Episode;
+  /** Called on each press, before anything is copied. */
+  canCopy?: () => boolean;
+}
+
+export const CopyTimelineButton = ({
+  episode,
+  canCopy = () => true,
+}: CopyProps) => {
   const copyText = useCopyText();
+  const copy = () => {
+    if (canCopy()) {
+      copyText(formatTimelineText(buildTimeline(episode)), 'Timeline copied');
+    }
+  };
   return (
     <AppButton
       label="Copy timeline"
       icon="content-copy"
       isLarge
-      onPress={() =>
-        copyText(formatTimelineText(buildTimeline(episode)), 'Timeline copied')
-      }
+      onPress={copy}
     />
   );
 };

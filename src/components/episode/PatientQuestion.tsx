@@ -32,6 +32,7 @@ export const PatientQuestion = ({ title }: { title: string }) => {
   const answerProps = {
     variant: 'outlined',
     isLarge: true,
+    ignoresDoubleTap: true,
     style: isLandscape && layoutStyles.fill,
   } as const;
 

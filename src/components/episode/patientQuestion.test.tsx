@@ -179,3 +179,62 @@ describe('a new event six hours later', () => {
     expect(screen.queryByRole('button', { name: 'Events' })).toBeNull();
   });
 });
+
+describe('an escalation from a screen left open for six hours', () => {
+  const EPINEPHRINE = 'Epinephrine 0.1 mg/mL 1 mg';
+
+  beforeEach(async () => {
+    await moveClock(6 * HOUR_MS);
+    await pressButton('Arrest');
+  });
+
+  test('keeps the banner on the earlier checklist too', async () => {
+    await pressButton('Back');
+    expect(
+      screen.getByText('Continuing the event from 03:12'),
+    ).toBeOnTheScreen();
+  });
+
+  test('keeps the banner across a restart', async () => {
+    await restartApp(services);
+    await pressButton('Maternal Cardiac Arrest, in progress');
+    expect(screen.getByText('Same patient')).toBeOnTheScreen();
+  });
+
+  test('"Same patient" removes the banner', async () => {
+    await pressButton('Same patient');
+    expect(screen.queryByText('Different patient')).toBeNull();
+  });
+
+  test('"Different patient" keeps the clock of the arrest', async () => {
+    await moveClock(MINUTE_MS);
+    await pressButton('Different patient');
+    expect(screen.getByRole('timer')).toHaveTextContent('01:00');
+  });
+
+  describe('"Different patient" after a dose', () => {
+    beforeEach(async () => {
+      await pressCheckbox(EPINEPHRINE);
+      await pressButton('Different patient');
+    });
+
+    test("moves the new patient's dose, and nothing else, to the new event", async () => {
+      await pressButton('The new patient: move them');
+      await pressButton('Timeline');
+      expect(screen.getByText(/^Epinephrine/)).toBeOnTheScreen();
+      expect(screen.queryByText(/Magnesium/)).toBeNull();
+    });
+
+    test("leaves the earlier patient's dose in the earlier event", async () => {
+      await pressButton('The earlier patient: start clean');
+      expect(getCheckbox(EPINEPHRINE)).not.toBeChecked();
+    });
+  });
+});
+
+test('a timeline left open for six hours is not copied before the question', async () => {
+  await pressButton('Timeline');
+  await moveClock(6 * HOUR_MS);
+  await pressButton('Copy timeline');
+  expect(services.clipboard.copyText).not.toHaveBeenCalled();
+});

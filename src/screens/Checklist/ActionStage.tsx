@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
+import { getSectionItems } from '../../content';
 import type { ActionItem, Checklist, Stage } from '../../content/schema';
 import { countCheckedItems } from '../../shared/episode/itemRecords';
 import { selectRecords } from '../../shared/redux/episodes/selectors';
@@ -17,7 +18,7 @@ interface Props {
 }
 
 export const ActionStage = memo(({ checklist, stage, onOpenDoses }: Props) => {
-  const items = checklist.sections[0].items.filter(
+  const items = getSectionItems(checklist).action.filter(
     item => item.stageId === stage.id,
   );
   return (

@@ -3,26 +3,27 @@ import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
+import { ContinuationBanner } from '../../components/episode/ContinuationBanner';
 import type { ActionItem, Checklist } from '../../content/schema';
+import type { Continuation } from '../../shared/episode/model';
 import { useWindowLayout } from '../../shared/hooks/useWindowLayout';
 import { formatCount } from '../../shared/utils/text';
 import { layoutStyles } from '../../styles/layout';
 import { createThemedStyles } from '../../styles/theme';
 import { ActionStage } from './ActionStage';
 import { BloodLossCard } from './bloodLoss/BloodLossCard';
-import { ContinuationBanner } from './ContinuationBanner';
 import { RelatedChecklists } from './RelatedChecklists';
 import { SectionScroller, type SectionContent } from './SectionScroller';
 import { ConsiderSection, LabSection, MedicationSection } from './sections';
 
 interface Props {
   checklist: Checklist;
-  continuedEpisodeId: string | undefined;
+  continuation: Continuation | undefined;
   onOpenDoses: (item: ActionItem) => void;
 }
 
 export const ChecklistBody = memo(
-  ({ checklist, continuedEpisodeId, onOpenDoses }: Props) => {
+  ({ checklist, continuation, onOpenDoses }: Props) => {
     const styles = useStyles();
     const isTablet = useWindowLayout() === 'tablet';
     // The first stage appears at once; React renders the rest right after, without blocking taps.
@@ -34,9 +35,7 @@ export const ChecklistBody = memo(
         kind: 'action',
         content: (
           <>
-            {continuedEpisodeId !== undefined && (
-              <ContinuationBanner episodeId={continuedEpisodeId} />
-            )}
+            {continuation && <ContinuationBanner {...continuation} />}
             {checklist.tracksBloodLoss && (
               <BloodLossCard checklistId={checklist.id} />
             )}

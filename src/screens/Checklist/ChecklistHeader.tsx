@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppButton } from '../../components/common/AppButton';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { UnconfirmedPatientBanner } from '../../components/episode/ContinuationBanner';
 import type { Checklist } from '../../content/schema';
 import { useEpisodeOverlay } from '../../shared/hooks/useEpisodeOverlay';
 import { useWindowLayout } from '../../shared/hooks/useWindowLayout';
@@ -24,6 +25,7 @@ export const ChecklistHeader = ({ checklist }: { checklist: Checklist }) => {
         />
       </ScreenHeader>
       {isPortrait && <View style={styles.controls}>{controls}</View>}
+      <UnconfirmedPatientBanner />
       {resetDialog.subject && (
         <ResetDialog checklist={checklist} onClose={resetDialog.close} />
       )}

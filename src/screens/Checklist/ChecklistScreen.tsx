@@ -14,17 +14,15 @@ import { ChecklistBody } from './ChecklistBody';
 import { ChecklistHeader } from './ChecklistHeader';
 import { ItemSheet, type ItemSheetContent } from './ItemSheet';
 import { QuickCallBar } from './QuickCallBar';
-import { StatusStrip } from './StatusStrip';
-import { useKeepAwakeWhileRunning } from './useKeepAwakeWhileRunning';
+import { StatusStrip } from './status/StatusStrip';
 
 export const ChecklistScreen = ({ route }: ScreenProps<'Checklist'>) => {
   const styles = useStyles();
-  const { checklistId, continuedEpisodeId } = route.params;
+  const { checklistId, continuation } = route.params;
   const checklist = getChecklist(checklistId);
   const isLandscape = useWindowLayout() === 'landscape';
   const { subject, open, close } =
     useEpisodeOverlay<ItemSheetContent>('change');
-  useKeepAwakeWhileRunning(checklistId);
 
   const openDoses = useCallback(
     (action: ActionItem) =>
@@ -60,7 +58,7 @@ export const ChecklistScreen = ({ route }: ScreenProps<'Checklist'>) => {
         <View style={styles.columns}>
           <ChecklistBody
             checklist={checklist}
-            continuedEpisodeId={continuedEpisodeId}
+            continuation={continuation}
             onOpenDoses={openDoses}
           />
           {isLandscape && (

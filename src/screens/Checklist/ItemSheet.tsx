@@ -36,7 +36,13 @@ export const ItemSheet = ({
     <BottomSheet
       title={title}
       onDismiss={onClose}
-      footer={<AppButton label="Done" isLarge onPress={onClose} />}
+      footer={
+        <AppButton
+          label="Back to the checklist"
+          variant="outlined"
+          onPress={onClose}
+        />
+      }
     >
       {detail !== undefined && (
         <AppText color="textSecondary">{detail}</AppText>

@@ -35,6 +35,7 @@ export const RelatedChecklists = memo(
             return (
               <Touchable
                 key={related.id}
+                ignoresDoubleTap
                 aria-label={`Open ${related.title}`}
                 onPress={() => escalate(related.id)}
                 style={[styles.link, { backgroundColor }]}

@@ -8,7 +8,11 @@ import { ElapsedTime } from '../../components/episode/ElapsedTime';
 import { CARDIAC_ARREST_ID, offersArrest } from '../../content';
 import type { Checklist } from '../../content/schema';
 import { verifyPatient } from '../../shared/redux/episodes/patientThunks';
-import { endRun, startRun } from '../../shared/redux/episodes/runThunks';
+import {
+  endRun,
+  resumeRun,
+  startRun,
+} from '../../shared/redux/episodes/runThunks';
 import { selectRunStatus } from '../../shared/redux/episodes/selectors';
 import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
 import { radii, sizes, spacing } from '../../styles/spacing';
@@ -27,7 +31,6 @@ export const RunControls = ({ checklist }: { checklist: Checklist }) => {
       navigation.navigate('Timeline');
     }
   };
-  const start = () => dispatch(startRun(checklist.id));
 
   return (
     <View style={styles.controls}>
@@ -37,8 +40,9 @@ export const RunControls = ({ checklist }: { checklist: Checklist }) => {
       {status === 'idle' ? (
         <AppButton
           label="Start"
+          ignoresDoubleTap
           icon="play"
-          onPress={start}
+          onPress={() => dispatch(startRun(checklist.id))}
           style={styles.start}
         />
       ) : (
@@ -55,7 +59,11 @@ export const RunControls = ({ checklist }: { checklist: Checklist }) => {
               onPress={() => dispatch(endRun(checklist.id))}
             />
           ) : (
-            <Control label="Resume" icon="play" onPress={start} />
+            <Control
+              label="Resume"
+              icon="play"
+              onPress={() => dispatch(resumeRun(checklist.id))}
+            />
           )}
         </>
       )}
@@ -89,6 +97,7 @@ const Control = ({
   return (
     <Touchable
       aria-label={label}
+      ignoresDoubleTap
       onPress={onPress}
       style={[styles.control, isCritical && styles.criticalControl]}
     >

@@ -107,7 +107,7 @@ test("the mother's epinephrine does not show on the newborn's checklist", async 
 test('an action that gives a drug stays unchecked when its doses are only opened', async () => {
   await renderChecklist(HEMORRHAGE);
   await pressCheckbox('Add a second uterotonic');
-  await pressButton('Done');
+  await pressButton('Back to the checklist');
 
   expect(getCheckbox('Add a second uterotonic')).not.toBeChecked();
 });
@@ -116,7 +116,7 @@ test('an action that gives a drug is checked by a dose in its sheet', async () =
   await renderChecklist(HEMORRHAGE);
   await pressCheckbox('Add a second uterotonic');
   await pressCheckbox('Carboprost');
-  await pressButton('Done');
+  await pressButton('Back to the checklist');
 
   expect(getCheckbox('Add a second uterotonic')).toBeChecked();
 });

@@ -84,9 +84,28 @@ describe('timers', () => {
     await moveClock(2 * MINUTE_MS);
     await pressButton(/^Rhythm check due/);
     await pressCheckbox('Attach pads');
-    await pressButton('Done');
+    await pressButton('Back to the checklist');
 
     expect(queryButton('Rhythm check in 02:00')).toBeOnTheScreen();
+  });
+
+  test('an ended checklist says that its timers are off, and turns them on again', async () => {
+    await pressButton('End');
+    await pressButton(/^Ended: the clock and timers are off/);
+    expect(queryButton(/^Rhythm check/)).toBeOnTheScreen();
+  });
+
+  test('due timers that do not fit are one tap away', async () => {
+    await pressCheckbox('Epinephrine 0.1 mg/mL 1 mg');
+    await pressButton('Open Massive Transfusion');
+    await pressCheckbox('Send STAT labs');
+    await advanceTime(MINUTE_MS);
+    await pressCheckbox('Tranexamic acid');
+    await moveClock(29 * MINUTE_MS + 1000);
+    await pressButton('1 more due');
+    expect(
+      screen.getAllByRole('button', { name: / due .* ago$/ }),
+    ).toHaveLength(4);
   });
 
   test('End removes the timers', async () => {

@@ -4,6 +4,7 @@ import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { Icon } from '../../components/common/Icon';
 import { SECTION_STYLES } from '../../components/common/sectionStyles';
+import { getSectionItems } from '../../content';
 import type { Checklist, SectionKind } from '../../content/schema';
 import { layoutStyles } from '../../styles/layout';
 import { spacing } from '../../styles/spacing';
@@ -46,7 +47,7 @@ export const ConsiderSection = memo(({ checklist }: Props) => (
       </View>
     </Card>
     <Card>
-      {checklist.sections[1].items.map(item => (
+      {getSectionItems(checklist).consider.map(item => (
         <CheckRow key={item.id} checklistId={checklist.id} item={item} />
       ))}
     </Card>
@@ -57,7 +58,7 @@ export const LabSection = memo(({ checklist }: Props) => (
   <>
     <SectionHeading kind="lab" />
     <Card>
-      {checklist.sections[2].items.map(item => (
+      {getSectionItems(checklist).lab.map(item => (
         <LabRow key={item.id} checklistId={checklist.id} item={item} />
       ))}
     </Card>
@@ -67,7 +68,7 @@ export const LabSection = memo(({ checklist }: Props) => (
 export const MedicationSection = memo(({ checklist }: Props) => (
   <>
     <SectionHeading kind="medication" />
-    {checklist.sections[3].items.map(item => (
+    {getSectionItems(checklist).medication.map(item => (
       <Card key={item.id}>
         <MedicationRow checklistId={checklist.id} item={item} />
       </Card>

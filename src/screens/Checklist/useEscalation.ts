@@ -7,11 +7,7 @@ export const useEscalation = (): ((checklistId: string) => void) => {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   return checklistId => {
-    const continuedEpisodeId = dispatch(escalateTo(checklistId));
-    navigation.navigate(
-      'Checklist',
-      { checklistId, continuedEpisodeId },
-      { pop: true },
-    );
+    dispatch(escalateTo(checklistId));
+    navigation.navigate('Checklist', { checklistId }, { pop: true });
   };
 };

@@ -8,7 +8,7 @@ export const useOpenChecklist = (): ((checklistId: string) => void) => {
   const dispatch = useAppDispatch();
   return checklistId => {
     Keyboard.dismiss();
-    const continuedEpisodeId = dispatch(prepareToOpenChecklist());
-    navigation.navigate('Checklist', { checklistId, continuedEpisodeId });
+    const continuation = dispatch(prepareToOpenChecklist());
+    navigation.navigate('Checklist', { checklistId, continuation });
   };
 };

@@ -44,7 +44,7 @@ export const CHECKLIST_TOPICS: Topic[] = [
     Illustration: ClockIllustration,
     steps: [
       'Tap [Start], or just check the first item. The screen stays on while the clock runs.',
-      'Tap [End] to stop the clock and timers and keep the record. [Resume] counts on from the original start; it may first ask about the patient.',
+      'Tap [End] to stop the clock and timers and keep the record. [Resume] counts on from the original start.',
       'To erase this checklist’s checks, doses, labs and blood loss, tap [Reset], then [Reset checklist]. This cannot be undone.',
     ],
     note: 'Closing the app loses nothing, and the clock keeps counting.',
@@ -126,7 +126,7 @@ export const EVENT_TOPICS: Topic[] = [
     Illustration: PatientIllustration,
     steps: [
       'After 30 minutes with nothing recorded, or once every checklist has ended, the app asks who you are treating.',
-      'Tap [Same patient: continue] or [New patient: start clean]. If a check or [Resume] brought up the question, tap it again.',
+      'Tap [Same patient: continue] or [New patient: start clean]. If a check brought up the question, tap it again.',
       'A second patient before then? Open her checklist from the home screen and tap [Different patient].',
     ],
     note: 'The app follows one patient at a time. The one before moves to Events, and her timers no longer alert you.',

@@ -3,6 +3,7 @@ import { FooterActions } from '../../components/common/FooterActions';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ScrollContent } from '../../components/common/ScrollContent';
+import { UnconfirmedPatientBanner } from '../../components/episode/ContinuationBanner';
 import {
   CopyTimelineButton,
   EpisodeTimeline,
@@ -21,12 +22,23 @@ export const TimelineScreen = () => {
   const moveSheet = useEpisodeOverlay<TimelineEntry>('touch');
   const footer = episode && (
     <FooterActions>
-      <CopyTimelineButton episode={episode} />
+      <CopyTimelineButton
+        episode={episode}
+        canCopy={() => dispatch(verifyPatient('touch'))}
+      />
     </FooterActions>
   );
   return (
     <PatientGate title="Timeline">
-      <Screen header={<ScreenHeader title="Timeline" />} footer={footer}>
+      <Screen
+        header={
+          <>
+            <ScreenHeader title="Timeline" />
+            <UnconfirmedPatientBanner />
+          </>
+        }
+        footer={footer}
+      >
         <ScrollContent onTouchStart={() => dispatch(verifyPatient('touch'))}>
           {episode ? (
             <EpisodeTimeline episode={episode} onSelectEntry={moveSheet.open} />

@@ -37,6 +37,8 @@ export const episodeSchema = v.object({
   id: v.string(),
   /** The last change, or the last answer that this is the same patient. */
   lastActiveAt: timeSchema,
+  /** When an escalation skipped a patient question that is still unanswered. */
+  unconfirmedSince: v.nullable(timeSchema),
   /** Never empty: an episode is removed with its last run. */
   runs: v.pipe(v.array(runSchema), v.nonEmpty()),
   /**
@@ -52,6 +54,12 @@ export type ChecklistRun = v.InferOutput<typeof runSchema>;
 export type EpisodeRecord = v.InferOutput<typeof recordSchema>;
 export type ItemRecord = Extract<EpisodeRecord, { itemId: string }>;
 export type BloodLossRecord = Extract<EpisodeRecord, { kind: 'bloodLoss' }>;
+
+/** A checklist joined the episode at `since`, without the patient question. */
+export interface Continuation {
+  episodeId: string;
+  since: number;
+}
 
 type OmitCommonFields<Variant> = Variant extends EpisodeRecord
   ? Omit<Variant, keyof typeof recordEntries>

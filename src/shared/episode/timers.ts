@@ -4,8 +4,6 @@ import { listItemRecords, listMedicationItems } from './itemRecords';
 import type { ChecklistRun, Episode } from './model';
 import { isRunning } from './runs';
 
-const UPCOMING_TIMER_LIMIT = 3;
-
 export interface ActiveTimer {
   timer: Timer;
   checklistId: string;
@@ -79,12 +77,16 @@ const findDueTime = (
   // One-time steps are often checked late, so their order says nothing:
   // "Body born" cancels the timer even when "Head born" is checked after it.
   const isStartedOnce = !startItems.some(located => canRepeat(...located));
+  // A dose in another checklist from before the timer's own span does not answer it.
+  const earliestAnswerAt = startedAt - timer.durationSeconds * 1000;
   const isCanceled = listCancelItems(episode, checklistId, timer).some(
     located =>
       listItemRecords(records, ...located).some(
         record =>
-          records.indexOf(record) > startIndex ||
-          (isStartedOnce && !canRepeat(...located)),
+          (isStartedOnce && !canRepeat(...located)) ||
+          (records.indexOf(record) > startIndex &&
+            (record.checklistId === checklistId ||
+              record.recordedAt >= earliestAnswerAt)),
       ),
   );
   return isCanceled
@@ -92,49 +94,77 @@ const findDueTime = (
     : (startRecord?.recordedAt ?? startedAt) + timer.durationSeconds * 1000;
 };
 
+const isOneTime = ({ timer, checklistId }: ActiveTimer): boolean =>
+  !listTimerItems(checklistId, timer.startItemIds).some(item =>
+    canRepeat(checklistId, item),
+  );
+
+/** An escalation must not restart a deadline: one-time timers with one label share the earliest. */
+const shareDeadline = (
+  entry: ActiveTimer,
+  timers: ActiveTimer[],
+): ActiveTimer => {
+  if (!isOneTime(entry)) {
+    return entry;
+  }
+  const dueTimes = timers
+    .filter(
+      other => other.timer.label === entry.timer.label && isOneTime(other),
+    )
+    .map(other => other.dueAt);
+  return { ...entry, dueAt: Math.min(...dueTimes) };
+};
+
 /** The started, uncanceled timers of all running runs, soonest first. */
 export const listActiveTimers = (episode: Episode | null): ActiveTimer[] => {
   if (!episode) {
     return [];
   }
-  return episode.runs
-    .filter(isRunning)
-    .flatMap(run =>
-      getChecklist(run.checklistId).timers.flatMap(timer => {
-        const dueAt = findDueTime(episode, run, timer);
-        return dueAt === null
-          ? []
-          : [{ timer, checklistId: run.checklistId, dueAt }];
-      }),
-    )
+  const timers = episode.runs.filter(isRunning).flatMap(run =>
+    getChecklist(run.checklistId).timers.flatMap(timer => {
+      const dueAt = findDueTime(episode, run, timer);
+      return dueAt === null
+        ? []
+        : [{ timer, checklistId: run.checklistId, dueAt }];
+    }),
+  );
+  return timers
+    .map(entry => shareDeadline(entry, timers))
     .sort((a, b) => a.dueAt - b.dueAt);
 };
 
 export const countDueTimers = (timers: ActiveTimer[], now: number): number =>
   timers.filter(({ dueAt }) => dueAt <= now).length;
 
+/** Two checklists can time the same thing; the first entry stands for both. */
+const removeDuplicates = (timers: ActiveTimer[]): ActiveTimer[] =>
+  timers.filter(
+    ({ timer, dueAt }, index) =>
+      index ===
+      timers.findIndex(
+        other => other.timer.label === timer.label && other.dueAt === dueAt,
+      ),
+  );
+
 /**
- * What a checklist shows: every due timer, and its own next few.
- * Two checklists can time the same thing from one dose; it is shown once.
- * `timers` is sorted by due time, so its first `dueCount` entries are due.
+ * What a checklist shows: every due timer, its own first, and its own upcoming
+ * ones. `timers` is sorted by due time, so its first `dueCount` entries are due.
  */
 export const listVisibleTimers = (
   timers: ActiveTimer[],
   dueCount: number,
   checklistId: string,
-): ActiveTimer[] => {
-  const ownTimers = timers.filter(entry => entry.checklistId === checklistId);
-  const isShownAlready = ({ timer, dueAt }: ActiveTimer): boolean =>
-    ownTimers.some(
-      own => own.timer.label === timer.label && own.dueAt === dueAt,
-    );
-  const isOwn = (entry: ActiveTimer): boolean => ownTimers.includes(entry);
-  return [
-    ...timers
-      .slice(0, dueCount)
-      .filter(entry => isOwn(entry) || !isShownAlready(entry)),
-    ...timers.slice(dueCount).filter(isOwn).slice(0, UPCOMING_TIMER_LIMIT),
-  ];
+): { due: ActiveTimer[]; upcoming: ActiveTimer[] } => {
+  const isOwn = (entry: ActiveTimer): boolean =>
+    entry.checklistId === checklistId;
+  const due = timers.slice(0, dueCount);
+  return {
+    due: removeDuplicates([
+      ...due.filter(isOwn),
+      ...due.filter(entry => !isOwn(entry)),
+    ]),
+    upcoming: timers.slice(dueCount).filter(isOwn),
+  };
 };
 
 /** The rows that a timer's chip opens, with each drug action replaced by its medication items. */

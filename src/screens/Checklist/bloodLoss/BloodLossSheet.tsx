@@ -58,6 +58,7 @@ export const BloodLossSheet = ({ checklistId, onClose }: Props) => {
         {QUICK_VOLUMES_ML.map(quickMl => (
           <AppButton
             key={quickMl}
+            ignoresDoubleTap
             label={`+${formatVolume(quickMl)}`}
             variant="outlined"
             onPress={() => add(quickMl)}
@@ -90,6 +91,7 @@ export const BloodLossSheet = ({ checklistId, onClose }: Props) => {
                 <AppText style={layoutStyles.fill}>{volume}</AppText>
                 <IconButton
                   icon="trash-can-outline"
+                  ignoresDoubleTap
                   color="critical"
                   accessibilityLabel={`Remove ${volume} from ${time}`}
                   onPress={() =>

@@ -51,6 +51,7 @@ export const CheckRow = memo(({ checklistId, item, onOpenDoses }: Props) => {
     <View>
       <Touchable
         role="checkbox"
+        ignoresDoubleTap
         aria-checked={isChecked}
         aria-label={[
           item.text,
@@ -97,6 +98,7 @@ export const CheckRow = memo(({ checklistId, item, onOpenDoses }: Props) => {
           >
             <IconButton
               icon="undo-variant"
+              ignoresDoubleTap
               color="textSecondary"
               accessibilityLabel={`Remove last: ${item.text}`}
               onPress={() =>
@@ -105,6 +107,7 @@ export const CheckRow = memo(({ checklistId, item, onOpenDoses }: Props) => {
             />
             <AppButton
               label="Done again"
+              ignoresDoubleTap
               accessibilityLabel={`Done again: ${item.text}`}
               variant="outlined"
               onPress={() => dispatch(checkItem(checklistId, item))}

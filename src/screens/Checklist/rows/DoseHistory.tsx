@@ -63,6 +63,7 @@ export const DoseHistory = ({ checklistId, item, relatedDoses }: Props) => {
           {lastOwnDose && (
             <AppButton
               label="Given again"
+              ignoresDoubleTap
               accessibilityLabel={`Given again: ${describeMedication(item)}`}
               variant="outlined"
               onPress={() => dispatch(checkItem(checklistId, item))}
@@ -108,6 +109,7 @@ const RemoveDoseButton = ({ dose: { record, item } }: { dose: Dose }) => {
       label="Remove last dose"
       accessibilityLabel={`Remove last dose: ${describeMedication(item)}`}
       icon="undo-variant"
+      ignoresDoubleTap
       variant="text"
       color="textSecondary"
       onPress={() => dispatch(removeRecord(record.id, message))}

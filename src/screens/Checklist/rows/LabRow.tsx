@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { CheckboxMark } from '../../../components/common/CheckboxMark';
 import {
@@ -30,16 +30,23 @@ export const LabRow = memo(({ checklistId, item }: RowProps<LabItem>) => {
   const result = records.filter(record => record.kind === 'lab').at(-1);
   const prompt = result && item.criticalLabPrompts?.[result.labValue];
 
+  const selectValue = (labValue: string) => {
+    dispatch(
+      addRecord(checklistId, { kind: 'lab', itemId: item.id, labValue }),
+    );
+    const criticalPrompt = item.criticalLabPrompts?.[labValue];
+    if (criticalPrompt !== undefined) {
+      AccessibilityInfo.announceForAccessibility(`Critical: ${criticalPrompt}`);
+    }
+  };
+
   const options: DropdownOption[] = item.labOptions.map(labValue => {
     const isCritical = item.criticalLabPrompts?.[labValue] !== undefined;
     return {
       label: labValue,
       icon: isCritical ? 'alert-circle' : undefined,
       isCritical,
-      onSelect: () =>
-        dispatch(
-          addRecord(checklistId, { kind: 'lab', itemId: item.id, labValue }),
-        ),
+      onSelect: () => selectValue(labValue),
     };
   });
   if (result) {
@@ -60,6 +67,7 @@ export const LabRow = memo(({ checklistId, item }: RowProps<LabItem>) => {
       <View style={styles.line}>
         <Touchable
           role="checkbox"
+          ignoresDoubleTap
           aria-checked={lastRecord !== undefined}
           aria-label={
             timeText ? `${item.text}. Done at ${timeText}` : item.text
@@ -95,7 +103,7 @@ export const LabRow = memo(({ checklistId, item }: RowProps<LabItem>) => {
         </View>
       </View>
       {prompt !== undefined && (
-        <View role="alert" style={rowStyles.footer}>
+        <View style={rowStyles.footer}>
           <Notice tone="critical" message={`Critical: ${prompt}`} />
         </View>
       )}

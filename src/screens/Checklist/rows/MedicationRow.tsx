@@ -17,6 +17,7 @@ import { checkFirstTime } from '../../../shared/redux/episodes/recordThunks';
 import { selectRecords } from '../../../shared/redux/episodes/selectors';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { keepUnitsAttached, NO_BREAK_SPACE } from '../../../shared/utils/text';
+import { formatClockTime } from '../../../shared/utils/time';
 import { layoutStyles } from '../../../styles/layout';
 import { DoseHistory } from './DoseHistory';
 import { rowStyles } from './rowStyles';
@@ -42,6 +43,7 @@ export const MedicationRow = memo(
       <View>
         <Touchable
           role="checkbox"
+          ignoresDoubleTap
           aria-checked={firstDose !== undefined}
           aria-label={[
             describeMedication(item),
@@ -49,6 +51,8 @@ export const MedicationRow = memo(
             interval,
             maximumDoseText,
             caution,
+            firstDose &&
+              `Given at ${formatClockTime(firstDose.record.recordedAt)}`,
           ]
             .filter(Boolean)
             .join('. ')}
@@ -60,7 +64,7 @@ export const MedicationRow = memo(
             <View style={layoutStyles.fill}>
               <View style={[layoutStyles.row, styles.line]}>
                 <AppText variant="rowTitle" style={layoutStyles.fill}>
-                  {drug}
+                  {keepUnitsAttached(drug)}
                 </AppText>
                 <TimeChip time={firstDose?.record.recordedAt} />
               </View>

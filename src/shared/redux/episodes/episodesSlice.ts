@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Episode, EpisodeRecord } from '../../episode/model';
 import { findRun, isRunExpired, removeRuns } from '../../episode/runs';
+import { splitEpisode } from '../../episode/split';
 import type { TimeTarget } from '../../episode/timeline';
 
 export interface EpisodesState {
@@ -73,6 +74,7 @@ export const episodesSlice = createSlice({
       state.activeEpisode ??= {
         id: episodeId,
         lastActiveAt: now,
+        unconfirmedSince: null,
         runs: [],
         records: [],
       };
@@ -143,15 +145,42 @@ export const episodesSlice = createSlice({
     patientQuestionAsked(state) {
       state.patientQuestion = 'open';
     },
+    patientQuestionSkipped(
+      { activeEpisode },
+      { payload: { now } }: TimedAction,
+    ) {
+      if (activeEpisode) {
+        activeEpisode.unconfirmedSince = now;
+      }
+    },
     samePatientConfirmed(state, { payload: { now } }: TimedAction) {
       if (state.activeEpisode) {
         state.activeEpisode.lastActiveAt = now;
+        state.activeEpisode.unconfirmedSince = null;
       }
       state.patientQuestion = 'answered';
     },
     newPatientChosen(state) {
       archiveActiveEpisode(state);
       state.patientQuestion = 'unasked';
+    },
+    episodeSplit(
+      state,
+      {
+        payload: { since, laterEpisodeId },
+      }: PayloadAction<{ since: number; laterEpisodeId: string }>,
+    ) {
+      if (state.activeEpisode) {
+        const { earlier, later } = splitEpisode(
+          state.activeEpisode,
+          since,
+          laterEpisodeId,
+        );
+        state.activeEpisode = earlier;
+        archiveActiveEpisode(state);
+        state.activeEpisode = later;
+        state.patientQuestion = 'unasked';
+      }
     },
     episodeResumed(
       state,
@@ -161,7 +190,11 @@ export const episodesSlice = createSlice({
       if (episode) {
         state.earlierEpisodes.splice(state.earlierEpisodes.indexOf(episode), 1);
         archiveActiveEpisode(state);
-        state.activeEpisode = { ...episode, lastActiveAt: now };
+        state.activeEpisode = {
+          ...episode,
+          lastActiveAt: now,
+          unconfirmedSince: null,
+        };
         state.patientQuestion = 'answered';
       }
     },
@@ -189,6 +222,8 @@ export const {
   recordRemoved,
   timeChanged,
   patientQuestionAsked,
+  patientQuestionSkipped,
+  episodeSplit,
   samePatientConfirmed,
   newPatientChosen,
   episodeResumed,

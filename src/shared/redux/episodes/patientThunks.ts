@@ -1,13 +1,17 @@
+import uuid from 'react-native-uuid';
+import type { Continuation } from '../../episode/model';
 import {
   shouldAskAboutPatient,
   type QuestionTrigger,
 } from '../../episode/patientQuestion';
 import { getEpisodeStart, isRunExpired } from '../../episode/runs';
+import { listRecordsSince } from '../../episode/split';
 import { formatClockTime } from '../../utils/time';
 import { toastDismissed, toastShown } from '../overlaysSlice';
 import type { AppThunk } from '../store';
 import {
   episodeResumed,
+  episodeSplit,
   expiredRunsRemoved,
   newPatientChosen,
   patientQuestionAsked,
@@ -72,9 +76,41 @@ export const resumeEpisode =
     dispatch(toastShown({ message: 'This is now the current event.' }));
   };
 
-/** Returns the id of the episode that a checklist opened from Home joins without the question. */
+/** Moves what was started or recorded since `since` into a new episode. */
+export const moveToNewEpisode =
+  (since: number): AppThunk =>
+  dispatch => {
+    dispatch(episodeSplit({ since, laterEpisodeId: uuid.v4() }));
+    dispatch(
+      toastShown({
+        message: 'New event. The earlier one is kept under Events.',
+      }),
+    );
+  };
+
+/**
+ * Answers "Different patient" for a checklist that joined the episode at
+ * `since`. Returns false, and changes nothing, when records were made since
+ * then: the user must say whose they are.
+ */
+export const separatePatients =
+  (since: number): AppThunk<boolean> =>
+  (dispatch, getState) => {
+    const episode = selectActiveEpisode(getState());
+    if (episode && listRecordsSince(episode, since).length > 0) {
+      return false;
+    }
+    const hasStartedRun = episode?.runs.some(run => run.updatedAt >= since);
+    dispatch(hasStartedRun ? moveToNewEpisode(since) : startNewEpisode());
+    return true;
+  };
+
+/** Returns the continuation when a checklist opened from Home joins an episode without the question. */
 export const prepareToOpenChecklist =
-  (): AppThunk<string | undefined> => (dispatch, getState) =>
-    dispatch(verifyPatient('open'))
-      ? selectActiveEpisode(getState())?.id
+  (): AppThunk<Continuation | undefined> => (dispatch, getState) => {
+    const isCertain = dispatch(verifyPatient('open'));
+    const episode = selectActiveEpisode(getState());
+    return isCertain && episode
+      ? { episodeId: episode.id, since: Date.now() }
       : undefined;
+  };

@@ -12,20 +12,37 @@ import { getLastChangedRun, isRunning } from '../../episode/runs';
 import type { TimelineEntry } from '../../episode/timeline';
 import { formatVolume } from '../../utils/text';
 import { formatClockTime, MINUTE_MS } from '../../utils/time';
-import { toastShown } from '../overlaysSlice';
+import { selectToast, toastDismissed, toastShown } from '../overlaysSlice';
 import type { AppThunk, RootState } from '../store';
 import { recordAdded, recordRemoved, timeChanged } from './episodesSlice';
 import { verifyPatient } from './patientThunks';
 import { createRunStartedAction } from './runThunks';
 import { selectActiveEpisode, selectRecords, selectRun } from './selectors';
 
-const DOUBLE_TAP_WINDOW_MS = 2000;
+const REPEAT_WINDOW_MS = 2000;
 
-const isDoubleTap = ({ recordedAt }: EpisodeRecord): boolean =>
-  Math.abs(Date.now() - recordedAt) < DOUBLE_TAP_WINDOW_MS;
+const wasJustRecorded = ({ recordedAt }: EpisodeRecord): boolean =>
+  Math.abs(Date.now() - recordedAt) < REPEAT_WINDOW_MS;
 
 const selectLastRecord = (state: RootState, checklistId: string, item: Item) =>
   listItemRecords(selectRecords(state), checklistId, item).at(-1);
+
+/** True when the pending Undo would put back a record of the item that is being recorded anew. */
+const wouldUndoDuplicate = (
+  state: RootState,
+  details: RecordDetails,
+): boolean => {
+  const undoAction = selectToast(state)?.undoAction;
+  if (!recordAdded.match(undoAction)) {
+    return false;
+  }
+  const { record } = undoAction.payload;
+  return (
+    'itemId' in record &&
+    'itemId' in details &&
+    record.itemId === details.itemId
+  );
+};
 
 /** Starts the run if it is idle. Returns the record's id, or null when the patient question opens instead. */
 export const addRecord =
@@ -37,6 +54,9 @@ export const addRecord =
     const now = Date.now();
     if (!selectRun(getState(), checklistId)) {
       dispatch(createRunStartedAction(checklistId, now));
+    }
+    if (wouldUndoDuplicate(getState(), details)) {
+      dispatch(toastDismissed());
     }
     const record = { ...details, id: uuid.v4(), checklistId, recordedAt: now };
     dispatch(recordAdded({ record, now }));
@@ -50,7 +70,7 @@ export const checkItem =
   (dispatch, getState) => {
     const now = Date.now();
     const lastRecord = selectLastRecord(getState(), checklistId, item);
-    if (lastRecord && isDoubleTap(lastRecord)) {
+    if (lastRecord && wasJustRecorded(lastRecord)) {
       return;
     }
     const recordId = dispatch(
@@ -114,7 +134,7 @@ export const checkFirstTime =
     const record = selectLastRecord(getState(), checklistId, item);
     if (!record) {
       dispatch(checkItem(checklistId, item));
-    } else if (dispatch(verifyPatient('change')) && !isDoubleTap(record)) {
+    } else if (dispatch(verifyPatient('change')) && !wasJustRecorded(record)) {
       dispatch(
         toastShown({
           message: `Last recorded at ${formatClockTime(record.recordedAt)}. To add another, tap “${'medication' in item ? 'Given' : 'Done'} again”.`,
@@ -154,6 +174,9 @@ export const recordCall =
 export const moveTimeEarlier =
   ({ target, time }: TimelineEntry, minutes: number): AppThunk =>
   (dispatch, getState) => {
+    if (!dispatch(verifyPatient('touch'))) {
+      return;
+    }
     const now = Date.now();
     const index = selectRecords(getState()).findIndex(
       ({ id }) => id === target.id,

@@ -2,46 +2,54 @@ import uuid from 'react-native-uuid';
 import { hasEnded, isIdle } from '../../episode/patientQuestion';
 import { toastDismissed, toastShown } from '../overlaysSlice';
 import type { AppThunk } from '../store';
-import { runEnded, runReset, runResumed, runStarted } from './episodesSlice';
+import {
+  patientQuestionSkipped,
+  runEnded,
+  runReset,
+  runResumed,
+  runStarted,
+} from './episodesSlice';
 import { removeExpiredRuns, verifyPatient } from './patientThunks';
 import { selectActiveEpisode, selectRunStatus } from './selectors';
 
 export const createRunStartedAction = (checklistId: string, now: number) =>
   runStarted({ episodeId: uuid.v4(), runId: uuid.v4(), checklistId, now });
 
-const startOrResumeRun =
+export const startRun =
+  (checklistId: string): AppThunk =>
+  dispatch => {
+    if (dispatch(verifyPatient('change'))) {
+      dispatch(createRunStartedAction(checklistId, Date.now()));
+    }
+  };
+
+/** Resuming names the run that the user means, so only 30 idle minutes raise the question. */
+export const resumeRun =
+  (checklistId: string): AppThunk =>
+  dispatch => {
+    if (dispatch(verifyPatient('touch'))) {
+      dispatch(runResumed({ checklistId, now: Date.now() }));
+    }
+  };
+
+/**
+ * Starts or resumes the run in the active episode, and never asks about the
+ * patient. Where the question was due, the episode is marked as unconfirmed.
+ */
+export const escalateTo =
   (checklistId: string): AppThunk =>
   (dispatch, getState) => {
+    dispatch(removeExpiredRuns());
     const now = Date.now();
+    const episode = selectActiveEpisode(getState());
+    if (episode && (isIdle(episode, now) || hasEnded(episode))) {
+      dispatch(patientQuestionSkipped({ now }));
+    }
     dispatch(
       selectRunStatus(getState(), checklistId) === 'ended'
         ? runResumed({ checklistId, now })
         : createRunStartedAction(checklistId, now),
     );
-  };
-
-export const startRun =
-  (checklistId: string): AppThunk =>
-  dispatch => {
-    if (dispatch(verifyPatient('change'))) {
-      dispatch(startOrResumeRun(checklistId));
-    }
-  };
-
-/**
- * Starts the run in the active episode, and never asks about the patient.
- * Returns the episode's id where the question was due, so that the checklist
- * can offer "Different patient" without standing in the way.
- */
-export const escalateTo =
-  (checklistId: string): AppThunk<string | undefined> =>
-  (dispatch, getState) => {
-    dispatch(removeExpiredRuns());
-    const episode = selectActiveEpisode(getState());
-    const isUncertain =
-      episode && (isIdle(episode, Date.now()) || hasEnded(episode));
-    dispatch(startOrResumeRun(checklistId));
-    return isUncertain ? episode.id : undefined;
   };
 
 export const endRun =
@@ -63,6 +71,8 @@ export const endRun =
 export const resetRun =
   (checklistId: string): AppThunk =>
   dispatch => {
-    dispatch(toastDismissed());
-    dispatch(runReset(checklistId));
+    if (dispatch(verifyPatient('touch'))) {
+      dispatch(toastDismissed());
+      dispatch(runReset(checklistId));
+    }
   };

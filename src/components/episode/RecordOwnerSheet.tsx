@@ -1,0 +1,65 @@
+import { buildTimeline } from '../../shared/episode/timeline';
+import {
+  moveToNewEpisode,
+  startNewEpisode,
+} from '../../shared/redux/episodes/patientThunks';
+import { selectActiveEpisode } from '../../shared/redux/episodes/selectors';
+import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
+import { formatClockTime } from '../../shared/utils/time';
+import { AppButton } from '../common/AppButton';
+import { AppText } from '../common/AppText';
+import { BottomSheet } from '../common/BottomSheet';
+import { Card } from '../common/Card';
+import { TimelineRow } from './TimelineRow';
+
+interface Props {
+  since: number;
+  onClose: () => void;
+}
+
+/** Asks which patient the records made since `since` belong to. Only the user can know. */
+export const RecordOwnerSheet = ({ since, onClose }: Props) => {
+  const dispatch = useAppDispatch();
+  const episode = useAppSelector(selectActiveEpisode);
+  const entries = (episode ? buildTimeline(episode) : []).filter(
+    ({ target, time }) => target.field === 'recordedAt' && time >= since,
+  );
+  const answerProps = {
+    variant: 'outlined',
+    isLarge: true,
+    ignoresDoubleTap: true,
+  } as const;
+  const footer = (
+    <>
+      <AppButton
+        {...answerProps}
+        label="The new patient: move them"
+        onPress={() => dispatch(moveToNewEpisode(since))}
+      />
+      <AppButton
+        {...answerProps}
+        label="The earlier patient: start clean"
+        onPress={() => dispatch(startNewEpisode())}
+      />
+    </>
+  );
+  return (
+    <BottomSheet
+      title="Who were these for?"
+      onDismiss={onClose}
+      footer={footer}
+    >
+      <AppText color="textSecondary">
+        {`Recorded since ${formatClockTime(since)}:`}
+      </AppText>
+      <Card>
+        {entries.map(entry => (
+          <TimelineRow
+            key={entry.target.id}
+            entry={{ ...entry, detail: undefined, warning: undefined }}
+          />
+        ))}
+      </Card>
+    </BottomSheet>
+  );
+};
