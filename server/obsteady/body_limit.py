@@ -7,8 +7,9 @@ from starlette.types import ASGIApp, Receive, Scope, Send
 from obsteady.errors import BodyTooLargeError
 
 MAXIMUM_JSON_BODY_BYTES = 64 * 1024
-# A 2 MB file and its multipart framing. The upload route checks the file's exact size.
-MAXIMUM_UPLOAD_BODY_BYTES = 2 * 1024 * 1024 + 64 * 1024
+MAXIMUM_FILE_BYTES = 2 * 1024 * 1024
+# A file and its multipart framing. The upload route checks the file's exact size.
+MAXIMUM_UPLOAD_BODY_BYTES = MAXIMUM_FILE_BYTES + 64 * 1024
 UPLOAD_PATH = "/phone-entries/imports"
 
 

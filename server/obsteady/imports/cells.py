@@ -18,10 +18,18 @@ class SheetRow:
     cells: list[str]
     struck_column_indexes: frozenset[int] = frozenset()
 
+    def get_cell(self, index: int) -> str:
+        return self.cells[index] if index < len(self.cells) else ""
+
 
 def normalize_cell(text: str) -> str:
-    """Compose accents, remove invisible characters and collapse whitespace to single spaces."""
-    return " ".join(unicodedata.normalize("NFC", _INVISIBLE_CHARACTER.sub("", text)).split())
+    """Compose accents, remove invisible characters and collapse the whitespace of each line."""
+    lines = unicodedata.normalize("NFC", _INVISIBLE_CHARACTER.sub("", text)).splitlines()
+    return "\n".join(filter(None, map(collapse_whitespace, lines)))
+
+
+def collapse_whitespace(text: str) -> str:
+    return " ".join(text.split())
 
 
 def is_placeholder(text: str) -> bool:
@@ -35,5 +43,6 @@ def extract_words(text: str) -> str:
 
 
 def truncate_text(text: str) -> str:
-    """Shorten cell text to a length that a message or a preview row can show."""
-    return text if len(text) <= _QUOTED_TEXT_LENGTH else f"{text[:_QUOTED_TEXT_LENGTH]}…"
+    """Shorten cell text to one line that a message or a preview row can show."""
+    line = collapse_whitespace(text)
+    return line if len(line) <= _QUOTED_TEXT_LENGTH else f"{line[:_QUOTED_TEXT_LENGTH]}…"

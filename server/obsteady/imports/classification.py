@@ -44,20 +44,20 @@ def _classify_label_rows(rows: list[RowWithValues], entries: list[PhoneEntry]) -
         else:
             unmatched_rows[dial_key] = (row, values)
 
-    # The row that the label belongs to: one that equals a stored entry, else the first.
-    owner = next((row for row in duplicates if row.stored_entry), None)
+    # The only row that may use the label: one that equals a stored entry, else the first.
+    primary_row = next((row for row in duplicates if row.stored_entry), None)
     results = list(duplicates)
     for row, values in unmatched_rows.values():
-        if owner:
+        if primary_row:
             results.append(
                 _reject_row(
                     row,
-                    f"Row {owner.row_number} has the same name with another number. "
+                    f"Row {primary_row.row_number} has the same name with another number. "
                     "Give each row its own name, such as “Lab days” and “Lab nights”.",
                 )
             )
         else:
-            owner = row
+            primary_row = row
             results.append(_classify_unmatched_row(row, values, entries))
     return results
 

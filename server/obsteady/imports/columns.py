@@ -1,54 +1,23 @@
-"""Recognition of the header row and of the field that each column holds."""
+"""Recognition of the header row, and refusal of a layout that could be misread."""
 
-import re
 from collections.abc import Iterable
 from dataclasses import dataclass
-from itertools import chain, islice, repeat
-from typing import Literal
+from itertools import groupby, islice
 
-from obsteady.imports.cells import SheetRow, extract_words, truncate_text
+from obsteady.imports.cells import SheetRow, truncate_text
+from obsteady.imports.column_names import (
+    AMBIGUOUS_HEADER,
+    DIALED_FIELDS,
+    REPLACEMENT_HEADER,
+    FieldName,
+    is_table_header,
+    match_fields,
+    normalize_name,
+)
 from obsteady.imports.errors import RefusedFileError
-
-FieldName = Literal["label", "number", "extension", "internal_code", "category"]
 
 _HEADER_SEARCH_ROW_COUNT = 50
 _MAXIMUM_COLUMN_COUNT = 200
-
-_NUMBER = r"(numbers?|no|num|nr)"
-_PHONE = r"(phones?|telephone|tel|ph)"
-_EXTENSION = r"(extensions?|extn?)"
-_SITE = r"(department|dept|service|unit|team|role|location)"
-_IN_HOUSE = r"(internal|(in ?)?house|hospital)"
-
-# Each field lists its header patterns by priority: "Phone" outranks a "No." that counts rows.
-_HEADER_PATTERNS: dict[FieldName, list[str]] = {
-    "label": [
-        r"label",
-        rf"((contact|display|full|{_SITE}) )?name( {_SITE})?",
-        r"(department|dept|service)( (or )?\w+)?",
-        rf"{_SITE}|contact|who( to call)?",
-        r"description|title|area",
-    ],
-    "number": [
-        rf"((main|primary|direct|outside|external|work|office|contact) )?{_PHONE}"
-        rf" ?{_NUMBER}?( (or |and )?{_EXTENSION}| ?[0-9])?",
-        rf"(direct|outside|external) (line|dial)|(main|direct|outside|external|contact) {_NUMBER}",
-        r"numbers?( to (call|dial))?|dial",
-        rf"(mobile|cell)( ?phone)?( {_NUMBER})?",
-    ],
-    "extension": [rf"({_PHONE} )?({_EXTENSION}|x)( {_NUMBER})?"],
-    "internal_code": [
-        rf"{_IN_HOUSE}( ?phone)? ?codes?|(short|dial) ?code",
-        rf"(internal|(in ?)?house)( ?phone)?( {_NUMBER})?",
-    ],
-    "category": [r"category", r"type|group|kind"],
-}
-_HEADER_EXPRESSIONS = {
-    field_name: [re.compile(pattern) for pattern in patterns]
-    for field_name, patterns in _HEADER_PATTERNS.items()
-}
-# Ignoring such a column could drop a part of what has to be dialed.
-_AMBIGUOUS_HEADER = re.compile(rf"((area|country) )?codes?|.*\b{_EXTENSION}\b.*")
 
 
 @dataclass(frozen=True)
@@ -58,7 +27,7 @@ class Header:
 
     def get_cell(self, row: SheetRow, field_name: FieldName) -> str:
         index = self.column_indexes.get(field_name)
-        return row.cells[index] if index is not None and index < len(row.cells) else ""
+        return "" if index is None else row.get_cell(index)
 
     def list_ignored_columns(self) -> list[str]:
         return [
@@ -70,31 +39,31 @@ class Header:
     def list_unnamed_cells(self, row: SheetRow) -> list[str]:
         """Return the cells of `row` without a header, except for a row counter on the left."""
         first_index = min(self.column_indexes.values())
-        names = chain(self.row.cells[first_index:], repeat(""))
-        cells = row.cells[first_index:]
-        return [cell for cell, name in zip(cells, names, strict=False) if cell and not name]
+        return [
+            cell
+            for index, cell in enumerate(row.cells)
+            if cell and index >= first_index and not self.row.get_cell(index)
+        ]
 
 
 def find_header(rows: Iterable[SheetRow]) -> Header | None:
-    """Return the first header in `rows`. An iterator is left at the row that follows it."""
+    """Return the first header with a dialed column. An iterator is left at the next row."""
     for row in islice(rows, _HEADER_SEARCH_ROW_COUNT):
-        if header := parse_header(row):
+        header = parse_header(row)
+        if header and DIALED_FIELDS.intersection(header.column_indexes):
             return header
     return None
 
 
 def parse_header(row: SheetRow) -> Header | None:
-    """Return a header if `row` names a label column and a number or internal code column."""
+    """Return a header if `row` names a label column and a column of digits."""
     if sum(map(bool, row.cells)) > _MAXIMUM_COLUMN_COUNT:
         return None
-    names = {index: _normalize_name(cell) for index, cell in enumerate(row.cells) if cell}
-    matches = {
-        field_name: indexes
-        for field_name, expressions in _HEADER_EXPRESSIONS.items()
-        if (indexes := _match_columns(names, expressions))
-    }
-    if "label" not in matches or not matches.keys() & {"number", "internal_code"}:
+    names = {index: normalize_name(cell) for index, cell in enumerate(row.cells) if cell}
+    if not is_table_header(names):
         return None
+    _reject_adjacent_tables(row, names)
+    matches = match_fields(names)
     for indexes in matches.values():
         _require_single_column(row, indexes)
     header = Header(row, {field_name: indexes[0] for field_name, indexes in matches.items()})
@@ -102,16 +71,17 @@ def parse_header(row: SheetRow) -> Header | None:
     return header
 
 
-def _normalize_name(cell: str) -> str:
-    without_remarks = re.sub(r"\([^()]*\)$", "", truncate_text(cell))
-    return extract_words(re.sub(r"(?<=\w) ?#", " number", without_remarks))
-
-
-def _match_columns(names: dict[int, str], expressions: list[re.Pattern[str]]) -> list[int]:
-    for expression in expressions:
-        if indexes := [index for index, name in names.items() if expression.fullmatch(name)]:
-            return indexes
-    return []
+def _reject_adjacent_tables(row: SheetRow, names: dict[int, str]) -> None:
+    """Refuse tables that an empty column separates, whose names and numbers would be mixed."""
+    column_groups = (
+        {index: names[index] for index in indexes}
+        for has_name, indexes in groupby(range(len(row.cells)), names.__contains__)
+        if has_name
+    )
+    if sum(map(is_table_header, column_groups)) > 1:
+        raise RefusedFileError(
+            f"Row {row.row_number} starts two lists side by side. Move one below the other."
+        )
 
 
 def _require_single_column(row: SheetRow, indexes: list[int]) -> None:
@@ -125,7 +95,12 @@ def _require_single_column(row: SheetRow, indexes: list[int]) -> None:
 
 def _reject_ambiguous_columns(header: Header) -> None:
     for name in header.list_ignored_columns():
-        if _AMBIGUOUS_HEADER.fullmatch(_normalize_name(name)):
+        if REPLACEMENT_HEADER.fullmatch(normalize_name(name)):
+            raise RefusedFileError(
+                f"The column “{name}” may replace another column of numbers. Put the current "
+                "numbers in one column named “Phone”, and delete the other."
+            )
+        if AMBIGUOUS_HEADER.fullmatch(normalize_name(name)):
             raise RefusedFileError(
                 f"It is not clear how the column “{name}” is dialed. Rename it “Extension” or "
                 "“House phone code”, make it part of the phone number, or delete it.",

@@ -25,10 +25,8 @@ def read_csv_rows(content: bytes) -> Iterator[SheetRow]:
 
 
 def _decode_text(content: bytes) -> str:
-    # The default threshold rejects valid text that is mostly digits and punctuation.
-    matches = from_bytes(content, cp_isolation=_ENCODINGS, threshold=10)
-    # best() can rank Windows-1252 above valid UTF-8 that holds pasted symbols.
-    match = min(matches, key=lambda match: match.encoding != "utf_8", default=None)
+    # chunk_size=0 disables the scoring of text as prose, which misjudges digits and symbols.
+    match = from_bytes(content, steps=1, chunk_size=0, cp_isolation=_ENCODINGS).best()
     if match is None:
         raise RefusedFileError(
             "This file is not a spreadsheet that can be read. "
@@ -44,8 +42,7 @@ def _split_rows(text: str, delimiter: str, *, is_strict: bool) -> Iterator[Sheet
     row_number = 0
     try:
         for row_number, record in enumerate(records, start=1):
-            cells = [normalize_cell(cell) for cell in record]
-            if any(cells):
+            if any(record) and any(cells := [normalize_cell(cell) for cell in record]):
                 yield SheetRow(row_number, cells)
     except csv.Error as error:
         raise RefusedFileError(

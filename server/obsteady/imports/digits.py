@@ -4,7 +4,7 @@ import re
 import unicodedata
 from decimal import Decimal
 
-from obsteady.imports.cells import is_placeholder, truncate_text
+from obsteady.imports.cells import collapse_whitespace, is_placeholder, truncate_text
 from obsteady.imports.errors import InvalidRowError
 
 # Also bounds the time that the regular expressions take.
@@ -38,8 +38,10 @@ def clean_digit_cell(cell: str) -> str:
         )
     visible_text = "".join(char for char in cell if unicodedata.category(char) != "Cf")
     text = _DASH.sub("-", visible_text.translate(_FULLWIDTH_TO_ASCII))
+    # A line break between digits separates two numbers: 55 above 4410 is not 554410.
+    text = collapse_whitespace(re.sub(r"(?<=[0-9])\n(?=[0-9])", " / ", text))
     # An apostrophe or ="…" marks a cell as text.
-    text = re.sub(r'^="(.*)"$', r"\1", " ".join(text.split())).removeprefix("'")
+    text = re.sub(r'^="(.*)"$', r"\1", text).removeprefix("'")
     if is_placeholder(text):
         return ""
     if whole_decimal := _WHOLE_DECIMAL.fullmatch(text):

@@ -1,4 +1,4 @@
-from datetime import datetime, timedelta
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
@@ -8,8 +8,6 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from obsteady.auth.models import Institution
 from obsteady.database import Base
-
-IMPORT_LIFETIME = timedelta(hours=24)
 
 
 class ImportRecord(Base):

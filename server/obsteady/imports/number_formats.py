@@ -4,13 +4,22 @@ A number format can hold digits that the stored value lacks: 122 with the format
 and 100 with the format "555-"0000 is 555-0100.
 """
 
+import operator
 import re
 from decimal import Decimal
 
 # Spreadsheets keep 15 significant digits and replace the rest with zeros.
 _FIRST_ROUNDED_VALUE = 10**15
 _TOKEN = re.compile(r'"[^"]*"|\[[^\]]*\]|[\\_*].|General|.', re.IGNORECASE)
-_UPPER_BOUND = re.compile(r"\[<(=?)([0-9]{1,20})\]")
+_CONDITION = re.compile(r"\[(<[=>]?|>=?|=)([0-9]{1,20})\]")
+_COMPARISONS = {
+    "<": operator.lt,
+    "<=": operator.le,
+    "=": operator.eq,
+    "<>": operator.ne,
+    ">=": operator.ge,
+    ">": operator.gt,
+}
 _DIGIT_PLACEHOLDERS = {"0", "#", "?", "@", "general"}
 _ARITHMETIC_TOKENS = {".", ",", "%", "/"}
 
@@ -30,10 +39,9 @@ def format_number(value: float, number_format: str) -> str:
 
 
 def _select_section(value: int, number_format: str) -> str:
-    sections = number_format.split(";")
-    for section in sections:
-        bound = _UPPER_BOUND.search(section)
-        if bound is None or value < int(bound[2]) or (bound[1] and value == int(bound[2])):
+    for section in number_format.split(";"):
+        condition = _CONDITION.search(section)
+        if condition is None or _COMPARISONS[condition[1]](value, int(condition[2])):
             return section
     return "General"
 

@@ -23,7 +23,7 @@ _NORTH_AMERICAN = r"(1 ?)?([0-9]{3} ?)?[0-9]{3} ?[0-9]{4}"
 _KNOWN_GROUPING = re.compile(
     "|".join(
         [
-            r"\+?[0-9]+",
+            r"(\+(?!1))?[0-9]+",
             rf"(9 )?{_NORTH_AMERICAN}",  # 9 reaches an outside line.
             r"\+1 ?[0-9]{3} ?[0-9]{3} ?[0-9]{4}",
             r"(\+[2-9]|011)( ?[0-9]){6,13}",

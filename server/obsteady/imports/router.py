@@ -4,15 +4,13 @@ from uuid import UUID
 from fastapi import APIRouter, Path, UploadFile
 
 from obsteady.auth.dependencies import AUTHENTICATION_ERRORS, CurrentAccount
-from obsteady.body_limit import UPLOAD_PATH
+from obsteady.body_limit import MAXIMUM_FILE_BYTES, UPLOAD_PATH
 from obsteady.dependencies import AppDatabase, AppSettings, Transaction
 from obsteady.errors import BODY_ERRORS, BodyTooLargeError, NotFoundError, describe_errors
 from obsteady.imports import service
 from obsteady.imports.errors import AlreadyConfirmedError, NotReplaceableError, RefusedFileError
 from obsteady.imports.schemas import ImportConfirmation, ImportPreview, ImportResult
 from obsteady.phone_entries.errors import EntryLimitError
-
-MAXIMUM_FILE_BYTES = 2 * 1024 * 1024
 
 router = APIRouter(
     prefix=UPLOAD_PATH, tags=["imports"], responses=describe_errors(*AUTHENTICATION_ERRORS)

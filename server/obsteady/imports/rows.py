@@ -3,7 +3,7 @@
 import re
 
 from obsteady.imports.categories import parse_category
-from obsteady.imports.cells import SheetRow, extract_words, truncate_text
+from obsteady.imports.cells import SheetRow, collapse_whitespace, extract_words, truncate_text
 from obsteady.imports.columns import Header
 from obsteady.imports.digits import clean_digit_cell
 from obsteady.imports.errors import InvalidRowError
@@ -18,7 +18,7 @@ _DIGITS_ONLY = re.compile(r"(ext\.?|x)?\W*[0-9][\W0-9]*", re.IGNORECASE)
 def parse_row(row: SheetRow, header: Header) -> PhoneEntryInput:
     """Return the row's values, or raise InvalidRowError for its first defect."""
     _check_layout(row, header)
-    label = _parse_label(header.get_cell(row, "label"))
+    label = _parse_label(collapse_whitespace(header.get_cell(row, "label")))
     internal_code = _parse_internal_code(header.get_cell(row, "internal_code"))
     number_cell, extension_cell = header.get_cell(row, "number"), header.get_cell(row, "extension")
     if clean_digit_cell(number_cell) or clean_digit_cell(extension_cell):

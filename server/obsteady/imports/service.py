@@ -11,6 +11,7 @@ from obsteady.auth.sessions import Account
 from obsteady.database import Database
 from obsteady.errors import NotFoundError
 from obsteady.imports.classification import classify_rows
+from obsteady.imports.cleanup import delete_excess_uploads
 from obsteady.imports.errors import AlreadyConfirmedError, NotReplaceableError
 from obsteady.imports.models import ImportRecord
 from obsteady.imports.parser import parse_file
@@ -46,6 +47,7 @@ async def create_preview(
                 preview=preview.model_dump(mode="json"),
             )
         )
+        await delete_excess_uploads(transaction, upload_directory, account.institution_id)
     return preview
 
 
@@ -55,7 +57,7 @@ async def confirm_preview(
     """Apply a preview once. A repeated call with the same selection returns the first result."""
     # Locking before the read lets a simultaneous confirmation see the first one's result.
     await lock_phone_book(transaction, account.institution_id)
-    record = await transaction.get(ImportRecord, import_id)
+    record = await transaction.get(ImportRecord, import_id, with_for_update=True)
     if record is None or record.institution_id != account.institution_id:
         raise NotFoundError(f"import {import_id} does not exist or has expired")
     if record.result is not None:

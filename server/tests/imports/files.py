@@ -47,3 +47,7 @@ def summarize_file(content):
         else (row.values.label, build_dial_string(row.values.number, row.values.extension))
         for row in parse_file(content).rows
     ]
+
+
+def summarize_text(text):
+    return summarize_file(text.encode())

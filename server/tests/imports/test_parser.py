@@ -14,13 +14,10 @@ from tests.imports.files import (
     read_sample,
     serialize_workbook,
     summarize_file,
+    summarize_text,
 )
 
 EXPECTED_RESULTS = json.loads(read_sample("expected.json"))
-
-
-def summarize_text(text):
-    return summarize_file(text.encode())
 
 
 def parse_only_row(text):
@@ -45,36 +42,23 @@ def test_reads_utf_8_with_pasted_direction_marks():
     assert summarize_text("Name,Phone\nZoë\u200b,\u202a555-0100\u202c") == [("Zoë", "5550100")]
 
 
+@pytest.mark.parametrize("content", [b"x", b"\xef\xbb\xbf", b"\xff\xfe", b"\xe9"])
+def test_refuses_a_file_of_a_few_bytes(content):
+    with pytest.raises(RefusedFileError):
+        parse_file(content)
+
+
+def test_joins_the_lines_of_a_label():
+    assert summarize_text('Name,Phone\n"Blood \r\nBank",555-0100') == [("Blood Bank", "5550100")]
+
+
+def test_reads_an_extension_on_the_second_line_of_a_cell():
+    assert summarize_text('Name,Phone\nLab,"555-0100\nx12"') == [("Lab", "5550100,12")]
+
+
 def test_numbers_rows_as_a_spreadsheet_does():
     content = b'Title\n\nName,Phone\n"Blood\nBank",555-0100\n\nLab,555-0101\n'
     assert [row.row_number for row in parse_file(content).rows] == [4, 6]
-
-
-@pytest.mark.parametrize(
-    "header",
-    [
-        "Department,Phone #,Ext.",
-        "Contact name,Telephone No.,Extension (optional)",
-        "Dept/Service,Direct line,Ext #",
-        "LABEL,phoneNumber,x",
-    ],
-)
-def test_recognizes_other_header_names(header):
-    assert summarize_text(f"{header}\nLab,555-0100,12") == [("Lab", "5550100,12")]
-
-
-def test_prefers_the_phone_column_to_a_row_counter():
-    assert summarize_text("Number,Name,Phone\n101,Lab,555-0100") == [("Lab", "5550100")]
-
-
-def test_lists_the_columns_that_it_ignores():
-    parsed_file = parse_file(b"Name,Fax,Phone,Notes\nLab,555-0199,555-0100,Days")
-    assert parsed_file.ignored_columns == ["Fax", "Notes"]
-
-
-def test_follows_a_second_header_with_another_column_order():
-    text = "Name,Phone,Fax\nLab,555-0100,555-0198\nName,Fax,Phone\nNICU,555-0199,555-0101"
-    assert summarize_text(text) == [("Lab", "5550100"), ("NICU", "5550101")]
 
 
 @pytest.mark.parametrize("header", ["internalCode", "House-phone code", "In-house #"])
@@ -106,6 +90,9 @@ def test_takes_the_category_from_its_cell_then_from_the_label(label, category_te
         ("\x1b[31mLab,555-0100", "invalid_label"),
         ("Emergency teams", "missing_number"),
         ("Lab,,12", "extension_only"),
+        ('Lab,"55\n4410"', "multiple_numbers"),
+        ('Lab,"911 \r\n 4410"', "multiple_numbers"),
+        ('Lab,555-0100,"12\n4410"', "invalid_extension"),
         ("Lab,555-0100,,55 or 66", "invalid_internal_code"),
         ("Lab,555-0100,,55 66", "invalid_internal_code"),
         ("Lab,555-0100,,,12", "value_without_header"),
@@ -136,10 +123,6 @@ def test_reports_the_cause_of_an_invalid_row(row, code):
 def test_reports_the_cause_of_a_refused_file(content, message):
     with pytest.raises(RefusedFileError, match=message):
         parse_file(content)
-
-
-def test_rejects_digits_under_a_merged_header():
-    assert summarize_text("Name,Phone,,Notes\nLab,555-0100,12,Days") == ["value_without_header"]
 
 
 def test_reads_1000_rows():

@@ -61,6 +61,7 @@ def test_reads_a_number_as_people_write_it(cell, dial_string):
         ("202-555-0100/0101", "multiple_numbers"),
         ("+1 202 555 0100 12", "multiple_numbers"),
         ("202-555-010", "digit_grouping"),
+        ("+1202555010", "digit_grouping"),
         ("501-502", "digit_grouping"),
         ("555-0100\u00b9", "invalid_character"),
         ("555-0100 x12 or x13", "invalid_extension"),

@@ -7,7 +7,7 @@ from openpyxl.styles import Font
 
 from obsteady.imports.errors import RefusedFileError
 from obsteady.imports.parser import parse_file
-from tests.imports.files import create_workbook, serialize_workbook, summarize_file
+from tests.imports.files import create_workbook, read_sample, serialize_workbook, summarize_file
 
 HEADER = ["Name", "Phone"]
 ROWS = [HEADER, ["Lab", "555-0100"]]
@@ -39,6 +39,7 @@ def replace_in_sheet(content, old, new):
         (5550100, EXCEL_PHONE_FORMAT, "555-0100"),
         (501, EXCEL_PHONE_FORMAT, "501"),
         (5550100, "(###) ###-####", "555-0100"),
+        (5550100, '[>9999999]###-###-####;"202-"###-####', "202-555-0100"),
         (122, "0000", "0122"),
         (100, '"555-"0000', "555-0100"),
         (12025550100, r"\+0", "+12025550100"),
@@ -69,6 +70,20 @@ def test_rejects_a_struck_through_number():
     assert summarize_file(serialize_workbook(workbook)) == ["struck_through"]
 
 
+@pytest.mark.parametrize(
+    ("row_index", "expected"),
+    [
+        (0, ("Blood Bank", "5550100")),
+        (1, "struck_through"),
+        (2, "invalid_character"),
+        (3, ("Labor and Delivery", "5550103")),
+    ],
+    ids=["bold word", "struck extension", "superscript footnote", "pasted carriage return"],
+)
+def test_reads_a_cell_with_formatted_parts(row_index, expected):
+    assert summarize_file(read_sample("rich-text.xlsx"))[row_index] == expected
+
+
 def test_finds_the_list_behind_a_notes_sheet():
     workbook = create_workbook(ROWS)
     workbook.create_sheet("Notes", 0).append(["Reviewed in January"])
@@ -92,6 +107,14 @@ def test_ignores_a_hidden_sheet():
     workbook = create_workbook_with_old_list()
     workbook["Old"].sheet_state = "hidden"
     assert summarize_file(serialize_workbook(workbook)) == [("Lab", "5550100")]
+
+
+def test_the_cell_limit_applies_to_all_sheets_together():
+    workbook = create_workbook(ROWS)
+    for _ in range(2):
+        workbook.create_sheet()["A1048576"] = "Note"
+    with pytest.raises(RefusedFileError, match="too many cells"):
+        parse_file(serialize_workbook(workbook))
 
 
 def test_reads_rows_outside_the_declared_range():
