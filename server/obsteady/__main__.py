@@ -18,7 +18,7 @@ from obsteady.auth.models import Institution
 from obsteady.auth.schemas import InstitutionCreate, PasswordReset, Username
 from obsteady.database import Database
 from obsteady.errors import DatabaseUnavailableError
-from obsteady.main import build_api
+from obsteady.main import create_app
 from obsteady.notifications import recipients
 from obsteady.notifications.models import NoticeRecipient
 from obsteady.settings import DatabaseSettings
@@ -127,7 +127,7 @@ def list_institutions() -> None:
 @cli.command()
 def export_openapi(output: Path = OPENAPI_PATH) -> None:
     """Write the OpenAPI document. Needs no settings and no database."""
-    output.write_text(json.dumps(build_api().openapi(), indent=2) + "\n", encoding="utf-8")
+    output.write_text(json.dumps(create_app().openapi(), indent=2) + "\n", encoding="utf-8")
 
 
 def read_password(is_from_stdin: bool) -> str:

@@ -22,8 +22,8 @@ POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 8
 CONNECT_TIMEOUT_SECONDS = 5
 COMMAND_TIMEOUT_SECONDS = 30
-# Connection exception, insufficient resources, operator intervention.
-OUTAGE_SQLSTATE_CLASSES = ("08", "53", "57")
+# Connection exception, read-only server, insufficient resources, operator intervention.
+OUTAGE_SQLSTATE_PREFIXES = ("08", "25006", "53", "57")
 DRIVER_ERRORS = (OSError, asyncpg.PostgresError, asyncpg.InterfaceError)
 
 
@@ -49,8 +49,8 @@ def translate_outage_errors() -> Iterator[None]:
         yield
     except exc.DBAPIError as error:
         sqlstate = getattr(error.orig, "sqlstate", None) or ""
-        if error.connection_invalidated or sqlstate.startswith(OUTAGE_SQLSTATE_CLASSES):
-            raise DatabaseUnavailableError("database connection was lost") from error.orig
+        if error.connection_invalidated or sqlstate.startswith(OUTAGE_SQLSTATE_PREFIXES):
+            raise DatabaseUnavailableError("database is unavailable") from error.orig
         raise
     except (exc.TimeoutError, TimeoutError, ConnectionError, asyncpg.InternalClientError) as error:
         raise DatabaseUnavailableError("database did not respond") from error

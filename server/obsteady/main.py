@@ -18,6 +18,7 @@ from obsteady.events.listener import relay_events
 from obsteady.events.router import router as events_router
 from obsteady.events.subscriptions import SubscriptionRegistry
 from obsteady.imports.router import router as imports_router
+from obsteady.imports.storage import prepare_upload_directory
 from obsteady.jobs import create_scheduler
 from obsteady.phone_entries.router import router as phone_entries_router
 from obsteady.schemas import ApiModel
@@ -35,12 +36,17 @@ async def get_health() -> Health:
 
 @asynccontextmanager
 async def run_services(app: FastAPI) -> AsyncIterator[None]:
-    async with aclosing(Database(app.state.settings.database_url)) as database:
+    logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
+    # An error here stops uvicorn. After one in create_app, it would restart its workers forever.
+    settings = Settings()
+    prepare_upload_directory(settings.upload_directory)
+    async with aclosing(Database(settings.database_url)) as database:
+        app.state.settings = settings
         app.state.database = database
         app.state.subscriptions = SubscriptionRegistry()
         app.state.sign_in_semaphore = asyncio.Semaphore(MAXIMUM_CONCURRENT_SIGN_INS)
         listener = asyncio.create_task(relay_events(database, app.state.subscriptions))
-        scheduler = create_scheduler(database, app.state.settings)
+        scheduler = create_scheduler(database, settings)
         scheduler.start()
         try:
             yield
@@ -50,8 +56,8 @@ async def run_services(app: FastAPI) -> AsyncIterator[None]:
             await asyncio.wait([listener])
 
 
-def build_api() -> FastAPI:
-    """Build the routes and the OpenAPI document, which need no settings."""
+def create_app() -> FastAPI:
+    """Build the application. It reads its settings at startup."""
     app = FastAPI(
         title="OB Steady API",
         version="1.0.0",
@@ -68,11 +74,4 @@ def build_api() -> FastAPI:
     app.include_router(events_router)
     app.include_router(auth_router)
     app.add_api_route("/health", get_health, tags=["health"])
-    return app
-
-
-def create_app(settings: Settings | None = None) -> FastAPI:
-    logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
-    app = build_api()
-    app.state.settings = settings or Settings()
     return app

@@ -15,32 +15,32 @@ def run_command(database, monkeypatch, capsys):
     monkeypatch.setenv("DATABASE_URL", database.url)
     monkeypatch.delenv("TOKEN_SECRET", raising=False)
 
-    def run(*arguments, stdin=""):
+    def run_main(*arguments, stdin=""):
         monkeypatch.setattr("sys.argv", ["obsteady", *arguments])
         monkeypatch.setattr("sys.stdin", StringIO(stdin))
         with pytest.raises(SystemExit) as raised:
             main()
         return raised.value.code, capsys.readouterr().out
 
-    return run
+    return run_main
 
 
 @pytest.fixture
 def create_institution(run_command):
-    def create(username, password="new password"):
+    def run_create_command(username, password="new password"):
         arguments = ["--name", "St. Mary", "--username", username, "--password-stdin"]
         return run_command("create-institution", *arguments, stdin=f"{password}\r\n")
 
-    return create
+    return run_create_command
 
 
 @pytest.fixture
 def reset_password(run_command, login):
-    def reset():
+    def run_reset_command():
         arguments = ["--username", login.username, "--password-stdin"]
         run_command("reset-password", *arguments, stdin="new password\n")
 
-    return reset
+    return run_reset_command
 
 
 def test_created_institution_can_sign_in(anonymous_client, create_institution):

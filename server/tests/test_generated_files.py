@@ -1,13 +1,13 @@
 import json
 
-from obsteady.main import build_api
+from obsteady.main import create_app
 from tests.support.database import SERVER_DIRECTORY
 
 
 def test_openapi_file_matches_the_code():
     stored_document = json.loads((SERVER_DIRECTORY / "openapi.json").read_text())
 
-    assert stored_document == build_api().openapi(), "run `npm run generate:api`"
+    assert stored_document == create_app().openapi(), "run `npm run generate:api`"
 
 
 def test_migrations_match_the_models(database):

@@ -21,9 +21,9 @@ from tests.support.sockets import (
 )
 
 
-def assert_no_pending_event(websocket, owner):
+def assert_no_pending_event(websocket, client):
     """Notifications arrive in commit order, so a pending event would precede the close frame."""
-    owner.post("/auth/logout")
+    client.post("/auth/logout")
     assert receive_close_code(websocket) == 4401
 
 

@@ -136,3 +136,15 @@ def test_server_started_during_an_outage_recovers(isolated_database):
             server = stack.enter_context(run_server(isolated_database))
 
         assert list_entries(sign_in(server, login)) == []
+
+
+def test_write_to_a_read_only_database_returns_503(isolated_database):
+    login = create_login(isolated_database)
+    with run_server(isolated_database) as server:
+        client = sign_in(server, login)
+        isolated_database.execute(
+            f"ALTER DATABASE {isolated_database.name} SET default_transaction_read_only = on"
+        )
+        isolated_database.terminate_connections()
+
+        assert client.post("/phone-entries", json=build_entry()).status_code == 503

@@ -50,7 +50,7 @@ async def address(set_address, login):
 def run_job(app_database, database, smtp_server):
     """Return a function that runs the job later, and returns the newly delivered mail."""
 
-    async def run(elapsed_seconds=61, **overrides):
+    async def run_job(elapsed_seconds=61, **overrides):
         database.execute(
             "UPDATE phone_entry_changes SET changed_at = changed_at - make_interval(secs => %s)"
             " WHERE institution_id IN (SELECT institution_id FROM notice_recipients)",
@@ -67,7 +67,7 @@ def run_job(app_database, database, smtp_server):
         await send_pending_notices(app_database, settings)
         return smtp_server.read_deliveries()[delivery_count:]
 
-    return run
+    return run_job
 
 
 async def test_consecutive_changes_arrive_in_one_mail(address, client, run_job):

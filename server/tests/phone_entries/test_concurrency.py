@@ -33,7 +33,10 @@ def test_exactly_one_of_simultaneous_saves_wins(client, clients):
     entry = create_entry(client)
 
     responses = run_concurrently(
-        [partial(put_entry, device, entry, label=str(i)) for i, device in enumerate(clients)]
+        [
+            partial(put_entry, device, entry, label=str(index))
+            for index, device in enumerate(clients)
+        ]
     )
 
     assert get_sorted_status_codes(responses) == [200] + [409] * 9

@@ -3,11 +3,11 @@
 import re
 from uuid import uuid4
 
-from obsteady.main import build_api
+from obsteady.main import create_app
 
 OPERATIONS = {
     (method.upper(), path): operation
-    for path, operations in build_api().openapi()["paths"].items()
+    for path, operations in create_app().openapi()["paths"].items()
     for method, operation in operations.items()
 }
 PUBLIC_ROUTES = [("POST", "/auth/login"), ("GET", "/health")]

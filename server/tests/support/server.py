@@ -50,6 +50,20 @@ def find_free_port() -> int:
         return int(listener.getsockname()[1])
 
 
+def build_environment(database: TemporaryDatabase, directory: Path) -> dict[str, str]:
+    # Without this filter, the developer's own SMTP_URL would reach the test server.
+    environment = {
+        name: value
+        for name, value in os.environ.items()
+        if name.lower() not in Settings.model_fields
+    }
+    return environment | {
+        "DATABASE_URL": database.url,
+        "TOKEN_SECRET": TOKEN_SECRET,
+        "UPLOAD_DIRECTORY": str(directory / "uploads"),
+    }
+
+
 @contextmanager
 def run_server(
     database: TemporaryDatabase,
@@ -61,22 +75,10 @@ def run_server(
     port = find_free_port()
     command = [sys.executable, "-m", "uvicorn", "--factory", factory, "--port", str(port)]
     with TemporaryDirectory() as directory, open(f"{directory}/server.log", "wb") as log_file:
-        # Without this filter, the developer's own SMTP_URL would reach the test server.
-        environment = {
-            name: value
-            for name, value in os.environ.items()
-            if name.lower() not in Settings.model_fields
-        }
-        environment |= {
-            "DATABASE_URL": database.url,
-            "TOKEN_SECRET": TOKEN_SECRET,
-            "UPLOAD_DIRECTORY": f"{directory}/uploads",
-            **settings,
-        }
         process = subprocess.Popen(
             [*command, *uvicorn_options],
             cwd=SERVER_DIRECTORY,
-            env=environment,
+            env=build_environment(database, Path(directory)) | settings,
             stdout=log_file,
             stderr=log_file,
         )
