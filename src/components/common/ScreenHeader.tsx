@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWindow } from '../../shared/hooks/useWindowLayout';
 import { sizes, spacing } from '../../styles/spacing';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -13,6 +14,7 @@ interface Props {
 
 export const ScreenHeader = ({ title, children }: Props) => {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   return (
     <View style={styles.header}>
       <IconButton
@@ -20,7 +22,12 @@ export const ScreenHeader = ({ title, children }: Props) => {
         accessibilityLabel="Back"
         onPress={navigation.goBack}
       />
-      <AppText role="heading" variant="title" isInBar style={styles.title}>
+      <AppText
+        role="heading"
+        variant={isNarrow ? 'rowTitle' : 'title'}
+        isInBar
+        style={styles.title}
+      >
         {title}
       </AppText>
       {children}

@@ -70,8 +70,10 @@ const Banner = ({
       >
         {`Continuing the event from ${formatClockTime(startedAt)}`}
       </AppText>
-      {onConfirm && <Link label="Same patient" onPress={onConfirm} />}
-      <Link label="Different patient" onPress={chooseDifferentPatient} />
+      <View style={styles.links}>
+        {onConfirm && <Link label="Same patient" onPress={onConfirm} />}
+        <Link label="Different patient" onPress={chooseDifferentPatient} />
+      </View>
       {ownerSheet.subject && (
         <RecordOwnerSheet since={since} onClose={ownerSheet.close} />
       )}
@@ -103,6 +105,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.warningContainer,
   },
   message: { flexGrow: 1, flexBasis: 104 },
+  links: { flexDirection: 'row' },
   button: { justifyContent: 'center', paddingHorizontal: spacing.sm },
   link: { textDecorationLine: 'underline' },
 }));

@@ -4,7 +4,10 @@ import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { UnconfirmedPatientBanner } from '../../components/episode/ContinuationBanner';
 import type { Checklist } from '../../content/schema';
 import { useEpisodeOverlay } from '../../shared/hooks/useEpisodeOverlay';
-import { useWindowLayout } from '../../shared/hooks/useWindowLayout';
+import {
+  useIsNarrowWindow,
+  useWindowLayout,
+} from '../../shared/hooks/useWindowLayout';
 import { spacing } from '../../styles/spacing';
 import { ResetDialog } from './ResetDialog';
 import { RunControls } from './RunControls';
@@ -12,6 +15,7 @@ import { RunControls } from './RunControls';
 export const ChecklistHeader = ({ checklist }: { checklist: Checklist }) => {
   const resetDialog = useEpisodeOverlay('touch');
   const isPortrait = useWindowLayout() === 'portrait';
+  const paddingHorizontal = useIsNarrowWindow() ? spacing.sm : spacing.lg;
   const controls = <RunControls checklist={checklist} />;
   return (
     <>
@@ -24,7 +28,7 @@ export const ChecklistHeader = ({ checklist }: { checklist: Checklist }) => {
           onPress={() => resetDialog.open(true)}
         />
       </ScreenHeader>
-      {isPortrait && <View style={styles.controls}>{controls}</View>}
+      {isPortrait && <View style={{ paddingHorizontal }}>{controls}</View>}
       <UnconfirmedPatientBanner />
       {resetDialog.subject && (
         <ResetDialog checklist={checklist} onClose={resetDialog.close} />
@@ -34,6 +38,5 @@ export const ChecklistHeader = ({ checklist }: { checklist: Checklist }) => {
 };
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: spacing.lg },
   inlineControls: { width: 340, maxWidth: '56%' },
 });

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 import { AppButton } from '../../components/common/AppButton';
 import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
@@ -44,9 +43,10 @@ export const QuickCallBar = ({ checklist, isInSideRail }: Props) => {
   const styles = useStyles();
   const navigation = useNavigation();
   const [calledEntryId, setCalledEntryId] = useState<string>();
-  const entries = useAppSelector(
-    state => listQuickCallEntries(selectAllEntries(state), checklist),
-    shallowEqual,
+  const allEntries = useAppSelector(selectAllEntries);
+  const entries = useMemo(
+    () => listQuickCallEntries(allEntries, checklist),
+    [allEntries, checklist],
   );
   const { width, fontScale } = useWindowDimensions();
   const rowWidth = entries.reduce(

@@ -125,13 +125,13 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingTop: spacing.xs,
-    paddingHorizontal: 6,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.control,
     backgroundColor: colors.primaryContainer,
   },
   criticalControl: {
     flexGrow: 0,
-    minWidth: 56,
+    minWidth: 50,
     backgroundColor: colors.criticalContainer,
   },
 }));
