@@ -56,6 +56,7 @@ const EntrySheet = ({
       label="Call"
       icon="phone"
       isLarge
+      ignoresDoubleTap
       onPress={placeCall}
       style={isLandscape ? styles.wideButton : styles.tallButton}
     />
@@ -70,6 +71,7 @@ const EntrySheet = ({
             label="Copy"
             icon="content-copy"
             variant={canCall ? 'outlined' : 'filled'}
+            ignoresDoubleTap
             onPress={() => copyText(buildDialString(entry), 'Number copied')}
             style={layoutStyles.fill}
           />
@@ -78,6 +80,7 @@ const EntrySheet = ({
           label={canCall ? 'Cancel' : 'Close'}
           variant="outlined"
           color="textSecondary"
+          ignoresDoubleTap
           onPress={onClose}
           style={layoutStyles.fill}
         />

@@ -91,6 +91,7 @@ export const EditableEntryRow = memo((props: Props) => {
           icon="trash-can-outline"
           color="critical"
           accessibilityLabel={`Delete ${entry.label}`}
+          ignoresDoubleTap
           onPress={() => onDelete(entry)}
         />
       </View>

@@ -52,6 +52,13 @@ describe('personal entries', () => {
     expect(listEditableLabels()).toEqual(['A', 'B', 'C']);
   });
 
+  test('a double tap does not delete the row that moves up', () => {
+    const press = { nativeEvent: { pageX: 350, pageY: 200 } };
+    fireEvent.press(queryButton('Delete A'), press);
+    fireEvent.press(queryButton('Delete B'), press);
+    expect(listEditableLabels()).toEqual(['B', 'C']);
+  });
+
   test('a dragged order survives a restart', async () => {
     await dropItem(3, 1);
     await restartApp(services);

@@ -40,7 +40,7 @@ export const PhoneBookScreen = ({ navigation }: ScreenProps<'PhoneBook'>) => {
   const entries = useAppSelector(selectAllEntries);
   const institutionName = useAppSelector(selectSession)?.institution.name;
   const isDownloading = useAppSelector(selectIsDownloading);
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const isLandscape = useWindowLayout() === 'landscape';
   const [isEditing, setIsEditing] = useState(false);
   const [query, setQuery] = useState('');
@@ -52,7 +52,7 @@ export const PhoneBookScreen = ({ navigation }: ScreenProps<'PhoneBook'>) => {
   const isSignedIn = institutionName !== undefined;
   const isSearching = query.trim() !== '';
   const isLongerThanScreen =
-    entries.length * ENTRY_ROW_HEIGHT > height - RESERVED_HEIGHT;
+    entries.length * ENTRY_ROW_HEIGHT * fontScale > height - RESERVED_HEIGHT;
   const items = useMemo(
     () => buildListItems(searchEntries(entries, query), institutionName),
     [entries, institutionName, query],

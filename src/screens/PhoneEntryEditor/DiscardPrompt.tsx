@@ -4,17 +4,13 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { ConfirmDialog } from '../../components/common/ConfirmDialog';
 
 /** Intercepts every way of leaving the screen: Back, Android's back and the iOS swipe. */
 export const DiscardPrompt = ({ hasChanges }: { hasChanges: boolean }) => {
   const navigation = useNavigation();
   const [leaveAction, setLeaveAction] = useState<NavigationAction>();
-  usePreventRemove(hasChanges, ({ data }) => {
-    Keyboard.dismiss();
-    setLeaveAction(data.action);
-  });
+  usePreventRemove(hasChanges, ({ data }) => setLeaveAction(data.action));
   if (!leaveAction) {
     return null;
   }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppButton } from '../../components/common/AppButton';
 import { AppText } from '../../components/common/AppText';
 import { BottomSheet } from '../../components/common/BottomSheet';
@@ -40,10 +40,7 @@ export const LinkedChecklistsField = ({ checklistIds, onChange }: Props) => {
             formatLinkedChecklists(checklistIds) ||
             'Show it first on a checklist'
           }
-          onPress={() => {
-            Keyboard.dismiss();
-            setIsOpen(true);
-          }}
+          onPress={() => setIsOpen(true)}
         />
       </Card>
       {isOpen && (

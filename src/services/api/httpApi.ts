@@ -1,4 +1,4 @@
-import type { AxiosResponse } from 'axios';
+import { toFormData, type AxiosResponse } from 'axios';
 import * as v from 'valibot';
 import { ApiError } from './apiError';
 import { openChangeSocket } from './changeSocket';
@@ -81,11 +81,9 @@ export const createHttpApi = (baseUrl: string): PhoneBookApi => {
         .then(parseBody(serverEntrySchema)),
 
     previewImport(token, file) {
-      const body = new FormData();
-      body.append('file', file.formDataPart);
-      // postForm sets the multipart content type, which axios omits on React Native.
+      const body = toFormData({ file: file.formDataPart }, new FormData());
       return client
-        .postForm('/phone-entries/imports', body, {
+        .post('/phone-entries/imports', body, {
           token,
           timeout: UPLOAD_TIMEOUT_MS,
         })
