@@ -69,6 +69,7 @@ export const BottomSheet = ({
               </View>
             )}
             <ScrollView
+              tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >

@@ -42,7 +42,7 @@ export const ConfirmDialog = ({
           aria-label={title}
           style={[styles.body, { maxHeight: maxHeight - 2 * spacing.xl }]}
         >
-          <ScrollView contentContainerStyle={styles.content}>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
             <AppText role="heading" variant="title">
               {title}
             </AppText>

@@ -12,6 +12,8 @@ export const ScrollContent = ({
   ...scrollViewProps
 }: Props) => (
   <ScrollView
+    // Lets a keyboard scroll content that has no control.
+    tabIndex={0}
     keyboardShouldPersistTaps="handled"
     {...scrollViewProps}
     contentContainerStyle={[layoutStyles.column, contentContainerStyle]}

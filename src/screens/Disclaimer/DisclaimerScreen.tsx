@@ -30,7 +30,10 @@ export const DisclaimerScreen = () => {
         edges={['left', 'right', 'bottom']}
         style={layoutStyles.fill}
       >
-        <ScrollView contentContainerStyle={[layoutStyles.column, styles.body]}>
+        <ScrollView
+          tabIndex={0}
+          contentContainerStyle={[layoutStyles.column, styles.body]}
+        >
           {isContentUpdate && (
             <Notice
               tone="primary"
