@@ -11,6 +11,7 @@ import { LaunchGate } from './components/lifecycle/LaunchGate';
 import { PatientWatcher } from './components/lifecycle/PatientWatcher';
 import { PhoneBookSync } from './components/lifecycle/PhoneBookSync';
 import { StorageFlusher } from './components/lifecycle/StorageFlusher';
+import { ToastTimer } from './components/lifecycle/ToastTimer';
 import { AppNavigator } from './routes/AppNavigator';
 import { ErrorFallbackScreen } from './screens/ErrorFallback/ErrorFallbackScreen';
 import { ServicesContext } from './services/ServicesContext';
@@ -53,6 +54,7 @@ export const App = ({ services }: Props) => (
         <DueTimerAlert />
         <KeepAwakeLock />
         <PhoneBookSync />
+        <ToastTimer />
         <AppNavigator />
       </ErrorBoundary>
     </LaunchGate>

@@ -63,6 +63,8 @@ const useStyles = createThemedStyles(colors => ({
     minWidth: 0,
     minHeight: sizes.touchTarget,
     paddingVertical: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     color: colors.text,
   },
 }));

@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
 import { selectToast, toastDismissed } from '../../shared/redux/overlaysSlice';
 import { radii, sizes, spacing } from '../../styles/spacing';
@@ -7,9 +6,6 @@ import { createThemedStyles } from '../../styles/theme';
 import { AppButton } from './AppButton';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-
-const TOAST_DURATION_MS = 3000;
-const IMPORTANT_TOAST_DURATION_MS = 8000;
 
 interface Props {
   /** The edge of its parent that the toast floats at. */
@@ -20,20 +16,6 @@ export const Toast = ({ edge }: Props) => {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const toast = useAppSelector(selectToast);
-
-  useEffect(() => {
-    if (!toast) {
-      return;
-    }
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeoutId = setTimeout(
-      () => dispatch(toastDismissed()),
-      toast.undoAction || toast.isWarning
-        ? IMPORTANT_TOAST_DURATION_MS
-        : TOAST_DURATION_MS,
-    );
-    return () => clearTimeout(timeoutId);
-  }, [dispatch, toast]);
 
   if (!toast) {
     return null;

@@ -104,7 +104,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.control,
     backgroundColor: colors.warningContainer,
   },
-  message: { flexGrow: 1, flexBasis: 104 },
+  message: { flexGrow: 1, flexBasis: 104, paddingVertical: 2 },
   links: { flexDirection: 'row' },
   button: { justifyContent: 'center', paddingHorizontal: spacing.sm },
   link: { textDecorationLine: 'underline' },
