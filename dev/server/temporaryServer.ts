@@ -1,16 +1,15 @@
-import { execFile, spawn } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
-import { promisify } from 'node:util';
 import type { Credentials } from '../../src/services/api/types';
 import { TEST_INSTITUTION_NAME, TEST_LOGIN } from '../testLogin';
 import { PYTHON_PATH, SERVER_ENVIRONMENT } from './environment';
 
 export interface TemporaryServer {
   apiUrl: string;
-  databaseUrl: string;
+  /** Returns the login of a new, empty institution. */
+  createInstitution(name?: string): Promise<Credentials>;
   /** Stops the API and drops its database. */
   stop(): Promise<void>;
 }
@@ -24,36 +23,34 @@ export const startTemporaryServer = async (): Promise<TemporaryServer> => {
   );
   await once(child, 'spawn');
   const exit = once(child, 'exit');
-  const stop = async (): Promise<void> => {
-    child.stdin.end();
-    await exit;
-  };
-  for await (const line of createInterface(child.stdout)) {
-    return { ...JSON.parse(line), stop };
-  }
-  throw new Error('run_temporary_server.py exited before the API started');
-};
+  const lines = createInterface(child.stdout)[Symbol.asyncIterator]();
+  let institutionCount = 0;
 
-/** Creates an institution with a unique username, and returns its login. */
-export const createInstitution = async (
-  databaseUrl: string,
-  name = TEST_INSTITUTION_NAME,
-): Promise<Credentials> => {
-  const username = `${TEST_LOGIN.username}-${randomUUID().slice(0, 8)}`;
-  const { password } = TEST_LOGIN;
-  const execution = promisify(execFile)(
-    PYTHON_PATH,
-    [
-      '-m',
-      'obsteady',
-      'create-institution',
-      `--name=${name}`,
-      `--username=${username}`,
-      '--password-stdin',
-    ],
-    { env: { ...SERVER_ENVIRONMENT, DATABASE_URL: databaseUrl } },
-  );
-  execution.child.stdin?.end(password);
-  await execution;
-  return { username, password };
+  const readLine = async (): Promise<string> => {
+    const { value, done } = await lines.next();
+    if (done) {
+      throw new Error(
+        'run_temporary_server.py exited; its stderr has the cause',
+      );
+    }
+    return value;
+  };
+
+  return {
+    apiUrl: await readLine(),
+    async createInstitution(name = TEST_INSTITUTION_NAME) {
+      institutionCount += 1;
+      const login = {
+        ...TEST_LOGIN,
+        username: `${TEST_LOGIN.username}-${institutionCount}`,
+      };
+      child.stdin.write(`${JSON.stringify({ name, ...login })}\n`);
+      await readLine();
+      return login;
+    },
+    async stop() {
+      child.stdin.end();
+      await exit;
+    },
+  };
 };
