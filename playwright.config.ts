@@ -5,7 +5,7 @@ import { VIEWPORTS } from './e2e/support/viewports';
 export default defineConfig({
   testDir: 'e2e',
   testIgnore: 'screenshots/**',
-  globalSetup: require.resolve('./e2e/support/globalSetup'),
+  globalSetup: require.resolve('./e2e/support/buildPreview'),
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,

@@ -7,7 +7,7 @@ test('8. a shared entry added on one device appears on another', async ({
   device,
   secondDevice,
 }) => {
-  const { login } = await seedInstitution();
+  const { login } = await seedInstitution(device.servers);
   await signIn(device, login);
   await signIn(secondDevice, login);
 
@@ -21,7 +21,7 @@ test('8. a shared entry added on one device appears on another', async ({
 test('9. offline, shared entries are read-only and personal ones editable', async ({
   device,
 }) => {
-  const { login } = await seedInstitution(SEED_ENTRIES);
+  const { login } = await seedInstitution(device.servers, SEED_ENTRIES);
   await signIn(device, login);
   await addEntry(device, 'My pager', '555 0150');
 
@@ -40,7 +40,7 @@ test('10. signing out removes the shared entries from that device only', async (
   device,
   secondDevice,
 }) => {
-  const { login } = await seedInstitution(SEED_ENTRIES);
+  const { login } = await seedInstitution(device.servers, SEED_ENTRIES);
   await signIn(device, login);
   await signIn(secondDevice, login);
   await addEntry(device, 'My pager', '555 0150');
@@ -60,7 +60,7 @@ test('40 imported numbers reach a second device, and History restores a deleted 
   device,
   secondDevice,
 }) => {
-  const { login } = await seedInstitution();
+  const { login } = await seedInstitution(device.servers);
   await signIn(device, login);
   await signIn(secondDevice, login);
   await device.tapButtons('Back');

@@ -1,6 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
+import type { Servers } from './servers';
 
 type Name = string | RegExp;
+
+/** Longer than the interval in which the app ignores a second tap as a double tap. */
+const TAP_INTERVAL_MS = 500;
 
 /** One browser context that stands for one phone. String names match exactly. */
 export class Device {
@@ -9,7 +13,10 @@ export class Device {
   private readonly errorMessages: string[] = [];
   private readonly allowedErrors: RegExp[] = [];
 
-  constructor(readonly page: Page) {
+  constructor(
+    readonly page: Page,
+    readonly servers: Servers,
+  ) {
     page.on('pageerror', error => this.errorMessages.push(String(error)));
     page.on('console', message => {
       if (message.type() === 'error') {
@@ -33,7 +40,7 @@ export class Device {
 
   /** Loads the app. A second call acts as a restart. */
   async launch(query = '') {
-    await this.page.goto(`${process.env.E2E_PREVIEW_URL}${query}`);
+    await this.page.goto(`${this.servers.previewUrl}${query}`);
   }
 
   async setOffline() {
@@ -63,6 +70,7 @@ export class Device {
 
   async tap(target: Locator) {
     this.tapCount += 1;
+    await this.page.clock.fastForward(TAP_INTERVAL_MS);
     await target.tap();
   }
 

@@ -1,15 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { createInstitution } from '../../dev/server/temporaryServer';
 import { createHttpApi } from '../../src/services/api/httpApi';
 import type { PhoneEntryValues } from '../../src/services/api/types';
+import type { Servers } from './servers';
 
 /** A new institution on the test server. Its methods write as another device does. */
 export const seedInstitution = async (
+  servers: Servers,
   entries: PhoneEntryValues[] = [],
   name?: string,
 ) => {
-  const login = await createInstitution(process.env.E2E_DATABASE_URL!, name);
-  const api = createHttpApi(process.env.E2E_API_URL!);
+  const login = await servers.createInstitution(name);
+  const api = createHttpApi(servers.apiUrl);
   const { token } = await api.signIn(login);
   for (const entry of entries) {
     await api.createEntry(token, { ...entry, id: randomUUID() });

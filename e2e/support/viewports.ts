@@ -4,5 +4,3 @@ export const VIEWPORTS = {
   landscapePhone: { width: 844, height: 390 },
   tablet: { width: 1180, height: 820 },
 };
-
-export const COLOR_SCHEMES = ['light', 'dark'] as const;

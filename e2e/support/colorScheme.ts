@@ -1,0 +1,20 @@
+import { expect, type Page } from '@playwright/test';
+
+const readTextColor = (page: Page) =>
+  page
+    .getByRole('button')
+    .locator('[dir=auto]')
+    .first()
+    .evaluate(element => getComputedStyle(element).color);
+
+/** Calls `visit` in light, then again once the app has rendered in dark. */
+export const forEachColorScheme = async (
+  page: Page,
+  visit: (colorScheme: 'light' | 'dark') => Promise<void>,
+) => {
+  await visit('light');
+  const lightColor = await readTextColor(page);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect.poll(() => readTextColor(page)).not.toBe(lightColor);
+  await visit('dark');
+};
