@@ -1,12 +1,19 @@
 module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:react/jsx-runtime'],
-  ignorePatterns: ['build/', 'server/', 'src/services/api/schema.ts'],
+  ignorePatterns: [
+    '!.*.js',
+    'build/',
+    'vendor/',
+    'ios/Pods/',
+    'src/services/api/schema.ts',
+  ],
   rules: {
     '@typescript-eslint/no-explicit-any': 'error',
   },
   overrides: [
-    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
+    { files: ['*.mjs', '*.mts'], parser: '@typescript-eslint/parser' },
+    { files: ['dev/**', 'e2e/**'], env: { browser: true } },
     {
       files: ['dev/testing/**'],
       env: { jest: true },
