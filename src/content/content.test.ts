@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 import { create as createFont } from 'fontkit';
 import { isReleased } from '../../scripts/contentVersion';
+import glyphMap from '../components/common/glyphMap.json';
 import { allContent } from './allContent';
 import distinctPurposes from './validation/distinctPurposes.json';
 import * as labs from './validation/labs';
@@ -21,9 +21,9 @@ const listFiles = (directory, extension) =>
 const contentFiles = ['checklists', 'careBundles'].flatMap(directory =>
   listFiles(directory, '.json'),
 );
-const fonts = listFiles('../assets/fonts', '.ttf').map(fontPath =>
-  createFont(readFileSync(path.join(__dirname, fontPath))),
-);
+const fonts = listFiles('../assets/fonts', '.ttf')
+  .map(fontPath => createFont(readFileSync(path.join(__dirname, fontPath))))
+  .filter(font => font.postscriptName.startsWith('Cairo'));
 
 const RULES = {
   'every file matches its schema': structure.findSchemaViolations,

@@ -92,13 +92,16 @@ test('sets the fragment factory and the splash before super.onCreate', () => {
   expect(application.activity.theme).toBe('@style/BootTheme');
 });
 
-test('packages the Cairo fonts under assets/fonts', () => {
-  const [, assetDirectory] = buildScript.match(/assets\.srcDirs \+= "(.+)"/);
+test.each(['Cairo-Medium.ttf', 'MaterialDesignIcons.ttf'])(
+  'packages %s under assets/fonts',
+  fileName => {
+    const [, assetDirectory] = buildScript.match(/assets\.srcDirs \+= "(.+)"/);
 
-  expect(
-    existsSync(`android/app/${assetDirectory}/fonts/Cairo-Medium.ttf`),
-  ).toBe(true);
-});
+    expect(existsSync(`android/app/${assetDirectory}/fonts/${fileName}`)).toBe(
+      true,
+    );
+  },
+);
 
 test.each(['background', 'foreground', 'monochrome'])(
   'has an adaptive icon %s layer',

@@ -13,7 +13,7 @@ const { uuid: targetId, firstTarget: target } = project.getFirstTarget();
 const resourceNames = project
   .pbxResourcesBuildPhaseObj(targetId)
   .files.map(file => file.comment.replace(' in Resources', ''));
-const cairoFileNames = readdirSync('src/assets/fonts').filter(fileName =>
+const fontFileNames = readdirSync('src/assets/fonts').filter(fileName =>
   fileName.endsWith('.ttf'),
 );
 
@@ -57,17 +57,14 @@ test('requests no permission', () => {
   expect(Object.keys(infoPlist).join()).not.toContain('UsageDescription');
 });
 
-test('registers the Cairo fonts and the icon font', () => {
-  expect(infoPlist.UIAppFonts).toEqual([
-    ...cairoFileNames,
-    'MaterialDesignIcons.ttf',
-  ]);
+test('registers every font', () => {
+  expect(infoPlist.UIAppFonts).toEqual(fontFileNames);
 });
 
-test('copies the Cairo fonts into the app', () => {
+test('copies every font into the app', () => {
   const fontDirectory = project.pbxGroupByName('Fonts').path;
 
-  expect(resourceNames).toEqual(expect.arrayContaining(cairoFileNames));
+  expect(resourceNames).toEqual(expect.arrayContaining(fontFileNames));
   expect(existsSync(`ios/${fontDirectory}/Cairo-Medium.ttf`)).toBe(true);
 });
 

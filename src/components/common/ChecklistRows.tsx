@@ -3,7 +3,7 @@ import { Card } from './Card';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 
-/** The content tests check every `icon` against the font's glyph names. */
+/** The content tests check every `icon` against the glyph map. */
 export const getChecklistIcon = (checklist: Checklist): IconName =>
   checklist.icon as IconName;
 

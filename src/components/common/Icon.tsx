@@ -1,10 +1,16 @@
-import MaterialDesignIcons, {
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons';
+import { createIconSet } from '@react-native-vector-icons/common';
 import type { ColorName } from '../../styles/colors';
 import { useColors } from '../../styles/theme';
+import glyphMap from './glyphMap.json';
 
-export type IconName = MaterialDesignIconsIconName;
+/** To add a name, run `npm run generate:glyphs -- <name>`. */
+export type IconName = keyof typeof glyphMap;
+
+// The map of all the font's glyphs would add 0.2 MB of bytecode.
+const MaterialDesignIcons = createIconSet(glyphMap, {
+  postScriptName: 'MaterialDesignIcons',
+  fontFileName: 'MaterialDesignIcons.ttf',
+});
 
 interface Props {
   name: IconName;
