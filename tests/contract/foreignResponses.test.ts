@@ -29,6 +29,7 @@ test.each([
   ['a deletion', 200, () => api.deleteEntry('token', 'id')],
   ['a deletion', 404, () => api.deleteEntry('token', 'id')],
   ['an update', 409, () => api.updateEntry('token', 'id', {})],
+  ['a list', 401, () => api.listEntries('token')],
   ['a list', 503, () => api.listEntries('token')],
 ])('%s answered by a page with status %i is unavailable', (_, status, send) => {
   statusCode = status;

@@ -16,6 +16,7 @@ import {
 } from '../../../dev/testing/phoneBookActions';
 import {
   advanceTime,
+  MINUTE_MS,
   pressButton,
   restartApp,
   setAppState,
@@ -77,6 +78,21 @@ describe('refresh', () => {
     await editOnServer(services, { number: '555 0199' });
     await pullToRefresh();
     expect(queryButton('Blood Bank')).toHaveTextContent(/555 0199/);
+  });
+
+  test('catches up within a minute after the refresh for an edit fails', async () => {
+    services.backend.setFault('unavailable');
+    await editOnServer(services, { number: '555 0199' });
+    services.backend.setFault(null);
+    await advanceTime(MINUTE_MS);
+    expect(queryButton('Blood Bank')).toHaveTextContent(/555 0199/);
+  });
+
+  test('does not poll in the background', async () => {
+    const listEntries = jest.spyOn(services.api, 'listEntries');
+    await setAppState('background');
+    await advanceTime(MINUTE_MS);
+    expect(listEntries).not.toHaveBeenCalled();
   });
 
   test('writes no entries to storage when nothing changed', async () => {

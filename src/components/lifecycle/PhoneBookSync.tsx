@@ -18,6 +18,9 @@ import {
   selectIsConnected,
 } from '../../shared/redux/phoneBook/syncSlice';
 
+/** Bounds staleness after a failed refresh, and where the socket is blocked or has died without a close event. */
+const POLL_INTERVAL_MS = 60_000;
+
 /** Keeps the shared entries current while the app is signed in, connected and in the foreground. */
 export const PhoneBookSync = () => {
   const dispatch = useAppDispatch();
@@ -54,7 +57,15 @@ export const PhoneBookSync = () => {
     const refresh = () => dispatch(refreshSharedEntries());
     // Does not wait for the socket, which a hospital network may block.
     refresh();
-    return api.subscribe(() => dispatch(readSessionToken(sessionId)), refresh);
+    const intervalId = setInterval(refresh, POLL_INTERVAL_MS);
+    const unsubscribe = api.subscribe(
+      () => dispatch(readSessionToken(sessionId)),
+      refresh,
+    );
+    return () => {
+      clearInterval(intervalId);
+      unsubscribe();
+    };
   }, [api, dispatch, isConnected, isInBackground, sessionId]);
 
   return null;

@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { renderPhoneBook, signIn } from '../../../dev/testing/phoneBookActions';
+import {
+  queryButton,
+  renderPhoneBook,
+  signIn,
+  signOut,
+} from '../../../dev/testing/phoneBookActions';
 import { advanceTime, pressButton } from '../../../dev/testing/renderApp';
 import { TEST_LOGIN } from '../../../dev/testLogin';
 import { ApiError } from '../../services/api/apiError';
@@ -38,11 +43,26 @@ test('a timeout shows a retry note and keeps the form', async () => {
 });
 
 test('a keychain failure is reported, and the token is revoked', async () => {
-  const signOut = jest.spyOn(services.api, 'signOut');
+  const signOutSpy = jest.spyOn(services.api, 'signOut');
   services.tokenStore.writeToken.mockRejectedValue(new Error('locked'));
   await signIn();
   expect(screen.getByText(/secure storage is unavailable/)).toBeOnTheScreen();
-  expect(signOut).toHaveBeenCalledTimes(1);
+  expect(signOutSpy).toHaveBeenCalledTimes(1);
+});
+
+test('a late response to an abandoned attempt does not undo a sign-out', async () => {
+  const { signIn: sendSignIn } = services.api;
+  jest.spyOn(services.api, 'signIn').mockImplementationOnce(async login => {
+    await new Promise(resolve => setTimeout(resolve, 9000));
+    return sendSignIn(login);
+  });
+  await signIn();
+  await pressButton('Back');
+  await signIn();
+  await signOut();
+  await advanceTime(9000);
+  expect(queryButton('Sign in')).toBeOnTheScreen();
+  expect(await services.tokenStore.readToken()).toBeNull();
 });
 
 test('an empty field is reported without a request', async () => {

@@ -73,3 +73,11 @@ test('does not reconnect once it is closed', async () => {
   await jest.advanceTimersByTimeAsync(60_000);
   expect(sockets).toHaveLength(1);
 });
+
+test('closes a handshake that completes after the close, without sending the token', () => {
+  closeSocket();
+  sockets[0].close.mockClear();
+  sockets[0].onopen();
+  expect(sockets[0].send).not.toHaveBeenCalled();
+  expect(sockets[0].close).toHaveBeenCalledTimes(1);
+});

@@ -55,6 +55,8 @@ export const openChangeSocket = (
     isClosed = true;
     clearTimeout(timeoutId);
     if (socket) {
+      // Android ignores close() until the handshake is complete.
+      socket.onopen = () => socket?.close();
       socket.onmessage = null;
       socket.onclose = null;
       socket.close();

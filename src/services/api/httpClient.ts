@@ -13,11 +13,14 @@ declare module 'axios' {
 }
 
 const classifyErrorBody = (body: unknown): ApiFailure => {
-  // A proxy's own 404 page must not read as "the entry was deleted".
+  // A proxy's own 401 or 404 page must not end the session or read as a deleted entry.
   if (!v.is(errorBodySchema, body)) {
     return { kind: 'unavailable' };
   }
   switch (body.code) {
+    case 'invalid_token':
+    case 'invalid_credentials':
+      return { kind: 'unauthorized' };
     case 'not_found':
       return { kind: 'notFound' };
     case 'entry_limit_reached':
@@ -41,8 +44,6 @@ const classifyError = ({ code, response }: AxiosError): ApiFailure => {
       return {
         kind: code === AxiosError.ETIMEDOUT ? 'timeout' : 'unavailable',
       };
-    case 401:
-      return { kind: 'unauthorized' };
     case 409: {
       const entry = v.safeParse(serverEntrySchema, response.data);
       return entry.success

@@ -4,7 +4,11 @@ import type { Credentials, PhoneBookApi } from '../../../services/api/types';
 import type { AppThunk } from '../store';
 import { selectSession, signedIn, signedOut } from './sessionSlice';
 import { sharedEntriesCleared } from './sharedEntriesSlice';
-import { selectIsConnected } from './syncSlice';
+import {
+  selectIsConnected,
+  selectLastSignInNumber,
+  signInStarted,
+} from './syncSlice';
 
 export type ApiRequest<Result> = (
   api: PhoneBookApi,
@@ -76,16 +80,23 @@ export const sendRequest =
     }
   };
 
-/** Changes nothing when it rejects. */
+/** Changes nothing when it rejects, or when a later attempt has started. */
 export const signIn =
   (credentials: Credentials): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, { api, tokenStore }) => {
+  async (dispatch, getState, { api, tokenStore }) => {
+    dispatch(signInStarted());
+    const signInNumber = selectLastSignInNumber(getState());
     const { token, institution } = await api.signIn(credentials);
+    const revokeToken = () => api.signOut(token).catch(ignoreFailure);
+    if (selectLastSignInNumber(getState()) !== signInNumber) {
+      revokeToken();
+      return;
+    }
     const id = uuid.v4();
     try {
       await tokenStore.writeToken(getTokenPrefix(id) + token);
     } catch {
-      api.signOut(token).catch(ignoreFailure);
+      revokeToken();
       throwKeychainError();
     }
     dispatch(signedIn({ id, institution }));

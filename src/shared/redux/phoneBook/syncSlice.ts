@@ -9,6 +9,8 @@ interface SyncState {
   lastRefreshNumber: number;
   /** The cache is at least as new as every refresh up to this number. */
   supersededRefreshNumber: number;
+  /** The sequence number of the last sign-in attempt that started. */
+  lastSignInNumber: number;
   /** The order that is shown while the server saves it. */
   pendingOrder: string[] | null;
 }
@@ -18,6 +20,7 @@ const initialState: SyncState = {
   refreshStatus: 'pending',
   lastRefreshNumber: 0,
   supersededRefreshNumber: 0,
+  lastSignInNumber: 0,
   pendingOrder: null,
 };
 
@@ -30,6 +33,9 @@ export const syncSlice = createSlice({
         state.isConnected = isConnected;
         state.refreshStatus = 'pending';
       }
+    },
+    signInStarted(state) {
+      state.lastSignInNumber += 1;
     },
     refreshStarted(state) {
       state.lastRefreshNumber += 1;
@@ -60,6 +66,7 @@ export const syncSlice = createSlice({
     selectIsConnected: state => state.isConnected,
     selectSyncStatus: state =>
       state.isConnected ? state.refreshStatus : 'offline',
+    selectLastSignInNumber: state => state.lastSignInNumber,
     selectLastRefreshNumber: state => state.lastRefreshNumber,
     selectIsRefreshSuperseded: (state, refreshNumber: number) =>
       refreshNumber <= state.supersededRefreshNumber,
@@ -69,6 +76,7 @@ export const syncSlice = createSlice({
 
 export const {
   connectionChanged,
+  signInStarted,
   refreshStarted,
   refreshSucceeded,
   refreshFailed,
@@ -78,6 +86,7 @@ export const {
 export const {
   selectIsConnected,
   selectSyncStatus,
+  selectLastSignInNumber,
   selectLastRefreshNumber,
   selectIsRefreshSuperseded,
   selectPendingOrder,
