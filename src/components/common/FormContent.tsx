@@ -1,5 +1,5 @@
 import { createContext, useCallback, useRef, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { layoutStyles } from '../../styles/layout';
 import { spacing } from '../../styles/spacing';
 
@@ -8,8 +8,14 @@ export const RevealFieldContext = createContext<(field: View | null) => void>(
   () => {},
 );
 
+interface Props {
+  /** Set while a submission is in flight, because it would not include a later edit. */
+  isLocked: boolean;
+  children: ReactNode;
+}
+
 /** The scrolling body of a form. It keeps the focused field and its error in view when the keyboard shrinks it. */
-export const FormContent = ({ children }: { children: ReactNode }) => {
+export const FormContent = ({ isLocked, children }: Props) => {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const focusedFieldRef = useRef<View>(null);
@@ -42,9 +48,17 @@ export const FormContent = ({ children }: { children: ReactNode }) => {
         revealField(focusedFieldRef.current);
       }}
     >
-      <View ref={contentRef} collapsable={false} style={layoutStyles.column}>
+      <View
+        ref={contentRef}
+        collapsable={false}
+        style={[layoutStyles.column, isLocked && styles.locked]}
+      >
         <RevealFieldContext value={revealField}>{children}</RevealFieldContext>
       </View>
     </ScrollView>
   );
 };
+
+const styles = StyleSheet.create({
+  locked: { pointerEvents: 'none' },
+});

@@ -39,7 +39,9 @@ export const FormScreen = ({
   );
   return (
     <Screen header={header} footer={footer}>
-      <FormContent>{children}</FormContent>
+      <FormContent isLocked={submitButtonProps.isLoading ?? false}>
+        {children}
+      </FormContent>
     </Screen>
   );
 };

@@ -1,10 +1,13 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Icon, type IconName } from '../../components/common/Icon';
 import { Touchable } from '../../components/common/Touchable';
 import { layoutStyles } from '../../styles/layout';
 import { radii, spacing } from '../../styles/spacing';
 import { createThemedStyles } from '../../styles/theme';
+
+/** Above it, half a phone's width breaks "transfusion" inside the word. */
+const MAXIMUM_TWO_COLUMN_FONT_SCALE = 1.3;
 
 export interface Choice<Value> {
   value: Value;
@@ -28,6 +31,8 @@ export const ChoiceGroup = <Value extends string>({
   onChange,
 }: Props<Value>) => {
   const styles = useStyles();
+  const isSingleColumn =
+    useWindowDimensions().fontScale > MAXIMUM_TWO_COLUMN_FONT_SCALE;
   return (
     <View style={styles.group}>
       <AppText variant="label">{label}</AppText>
@@ -42,7 +47,11 @@ export const ChoiceGroup = <Value extends string>({
               aria-label={choice.label}
               aria-checked={isChecked}
               onPress={() => onChange(choice.value)}
-              style={[styles.choice, isChecked && styles.checked]}
+              style={[
+                styles.choice,
+                isSingleColumn && styles.fullWidth,
+                isChecked && styles.checked,
+              ]}
             >
               <Icon
                 name={isChecked ? 'check-bold' : choice.icon}
@@ -77,5 +86,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
+  fullWidth: { flexBasis: '100%' },
   checked: { backgroundColor: colors.primary },
 }));

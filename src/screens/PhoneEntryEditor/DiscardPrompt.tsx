@@ -6,8 +6,13 @@ import {
 import { useState } from 'react';
 import { ConfirmDialog } from '../../components/common/ConfirmDialog';
 
+interface Props {
+  hasChanges: boolean;
+  isSaving: boolean;
+}
+
 /** Intercepts every way of leaving the screen: Back, Android's back and the iOS swipe. */
-export const DiscardPrompt = ({ hasChanges }: { hasChanges: boolean }) => {
+export const DiscardPrompt = ({ hasChanges, isSaving }: Props) => {
   const navigation = useNavigation();
   const [leaveAction, setLeaveAction] = useState<NavigationAction>();
   usePreventRemove(hasChanges, ({ data }) => setLeaveAction(data.action));
@@ -17,7 +22,11 @@ export const DiscardPrompt = ({ hasChanges }: { hasChanges: boolean }) => {
   return (
     <ConfirmDialog
       title="Discard your changes?"
-      message="This number has not been saved."
+      message={
+        isSaving
+          ? 'This number is still being saved, and the save may finish after you leave.'
+          : 'This number has not been saved.'
+      }
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       isDestructive

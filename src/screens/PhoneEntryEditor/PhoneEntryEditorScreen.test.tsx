@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   addEntry,
   changeOnServer,
@@ -9,6 +9,7 @@ import {
   queryButton,
   renderPhoneBook,
   renderSignedIn,
+  signIn,
 } from '../../../dev/testing/phoneBookActions';
 import {
   advanceTime,
@@ -113,6 +114,32 @@ describe('a shared entry', () => {
     await advanceTime(10_000);
     expect(screen.getByText(/^Not saved.*took too long/)).toBeOnTheScreen();
     expect(getNumberField()).toHaveDisplayValue('555 0111');
+  });
+
+  test('accepts no edit while it is being saved', async () => {
+    services.backend.setFault('timeout');
+    await pressButton('Save');
+    pressRadio('Personal');
+    expect(screen.getByRole('radio', { name: 'Shared' })).toBeChecked();
+  });
+
+  test('warns that leaving does not stop a save in flight', async () => {
+    services.backend.setFault('timeout');
+    await pressButton('Save');
+    await pressButton('Back');
+    expect(screen.getByText(/may finish after you leave/)).toBeOnTheScreen();
+  });
+
+  test('does not become a personal entry with the shared id after a 401 during a conflict', async () => {
+    await editOnServer(services, { number: '555 0199' });
+    await pressButton('Save');
+    await changeOnServer(services.backend.revokeSessions);
+    await pressButton('Save mine');
+    await pressButton('Save');
+    await signIn();
+    fireEvent.press(screen.getByText('555 0111 · Blood bank'));
+    await pressButton('Call');
+    expect(services.dialer.dial).toHaveBeenCalledWith('tel:5550111');
   });
 
   test('is blocked offline, and not queued', async () => {

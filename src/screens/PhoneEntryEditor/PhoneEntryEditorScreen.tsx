@@ -47,6 +47,7 @@ export const PhoneEntryEditorScreen = ({
     scope,
   );
   const { status } = saveState;
+  const isSaving = status === 'saving' || status === 'saved';
   const { values, errors } = parseForm(form);
   const isBlocked =
     !isConnected && (scope === 'shared' || original?.scope === 'shared');
@@ -105,7 +106,7 @@ export const PhoneEntryEditorScreen = ({
       submitButtonProps={{
         label: 'Save',
         isDisabled: isBlocked,
-        isLoading: status === 'saving' || status === 'saved',
+        isLoading: isSaving,
         onPress: submitForm,
       }}
     >
@@ -135,7 +136,10 @@ export const PhoneEntryEditorScreen = ({
           onCancel={cancelSave}
         />
       )}
-      <DiscardPrompt hasChanges={hasChanges && status !== 'saved'} />
+      <DiscardPrompt
+        hasChanges={hasChanges && status !== 'saved'}
+        isSaving={isSaving}
+      />
     </FormScreen>
   );
 };

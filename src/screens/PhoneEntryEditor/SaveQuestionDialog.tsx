@@ -45,7 +45,7 @@ export const SaveQuestionDialog = ({
           caption={`Theirs, saved ${formatDayAndTime(question.storedEntry.updatedAt, Date.now())}`}
           values={question.storedEntry}
         />
-        <EntryVersion caption="Yours" values={question.values} />
+        <EntryVersion caption="Yours" values={question.edit.values} />
       </>
     )}
   </ConfirmDialog>

@@ -3,13 +3,15 @@ import uuid from 'react-native-uuid';
 import { getApiFailure } from '../../services/api/apiError';
 import type { PhoneEntryValues, ServerEntry } from '../../services/api/types';
 import { useAppDispatch } from '../../shared/redux/hooks';
-import { saveEntry } from '../../shared/redux/phoneBook/entryThunks';
-import type { SaveTarget } from '../../shared/redux/phoneBook/sharedEntryThunks';
+import {
+  saveEntry,
+  type EntryEdit,
+} from '../../shared/redux/phoneBook/entryThunks';
 import { describeFailure } from '../../shared/utils/failureMessages';
 import type { EntryScope, PhoneEntry } from '../../shared/utils/phoneEntries';
 
-/** A save that needs the user's confirmation, and the target that a confirmed save writes. */
-export type SaveQuestion = { values: PhoneEntryValues; target: SaveTarget } & (
+/** A save that needs the user's confirmation, and the edit that a confirmed save writes. */
+export type SaveQuestion = { edit: EntryEdit } & (
   | { kind: 'conflict'; storedEntry: ServerEntry }
   | { kind: 'deleted' | 'unshare' }
 );
@@ -19,6 +21,34 @@ type SaveState =
   | { status: 'asking'; question: SaveQuestion }
   | { status: 'failed'; message: string };
 
+const isUnsharing = ({ original, scope }: EntryEdit): boolean =>
+  original?.scope === 'shared' && scope === 'personal';
+
+const getStateAfterError = (edit: EntryEdit, error: unknown): SaveState => {
+  const failure = getApiFailure(error);
+  if (failure.kind === 'conflict') {
+    const target = failure.storedEntry;
+    return {
+      status: 'asking',
+      question: { ...failure, edit: { ...edit, target } },
+    };
+  }
+  if (failure.kind === 'notFound') {
+    const target = { id: edit.target.id, updatedAt: null };
+    return {
+      status: 'asking',
+      question: { kind: 'deleted', edit: { ...edit, target } },
+    };
+  }
+  const outcome = isUnsharing(edit)
+    ? 'Saved on this device, but the shared number was not removed.'
+    : 'Not saved.';
+  return {
+    status: 'failed',
+    message: `${outcome} ${describeFailure(failure)}`,
+  };
+};
+
 export const useSaveEntry = (
   original: PhoneEntry | undefined,
   scope: EntryScope,
@@ -27,32 +57,14 @@ export const useSaveEntry = (
   const [saveState, setSaveState] = useState<SaveState>({ status: 'idle' });
   // Fixed for the editor's lifetime, so that a retry creates no duplicate.
   const [newIds] = useState(() => ({ personal: uuid.v4(), shared: uuid.v4() }));
-  const isUnsharing = original?.scope === 'shared' && scope === 'personal';
 
-  const askQuestion = (question: SaveQuestion) =>
-    setSaveState({ status: 'asking', question });
-
-  const writeEntry = async (values: PhoneEntryValues, target: SaveTarget) => {
+  const writeEdit = async (edit: EntryEdit) => {
     setSaveState({ status: 'saving' });
     try {
-      await dispatch(saveEntry({ scope, target, values, original }));
+      await dispatch(saveEntry(edit));
       setSaveState({ status: 'saved' });
     } catch (error) {
-      const failure = getApiFailure(error);
-      if (failure.kind === 'conflict') {
-        askQuestion({ ...failure, values, target: failure.storedEntry });
-      } else if (failure.kind === 'notFound') {
-        const newTarget = { id: target.id, updatedAt: null };
-        askQuestion({ kind: 'deleted', values, target: newTarget });
-      } else {
-        const outcome = isUnsharing
-          ? 'Saved on this device, but the shared number was not removed.'
-          : 'Not saved.';
-        setSaveState({
-          status: 'failed',
-          message: `${outcome} ${describeFailure(failure)}`,
-        });
-      }
+      setSaveState(getStateAfterError(edit, error));
     }
   };
 
@@ -61,18 +73,18 @@ export const useSaveEntry = (
       original?.scope === scope
         ? original
         : { id: newIds[scope], updatedAt: null };
-    if (isUnsharing) {
-      askQuestion({ kind: 'unshare', values, target });
+    const edit = { scope, target, values, original };
+    if (isUnsharing(edit)) {
+      setSaveState({ status: 'asking', question: { kind: 'unshare', edit } });
     } else {
-      writeEntry(values, target);
+      writeEdit(edit);
     }
   };
 
   return {
     saveState,
     startSave,
-    confirmSave: ({ values, target }: SaveQuestion) =>
-      writeEntry(values, target),
+    confirmSave: ({ edit }: SaveQuestion) => writeEdit(edit),
     cancelSave: () => setSaveState({ status: 'idle' }),
   };
 };

@@ -22,7 +22,7 @@ import {
   type SaveTarget,
 } from './sharedEntryThunks';
 
-interface EntryEdit {
+export interface EntryEdit {
   scope: EntryScope;
   target: SaveTarget;
   values: PhoneEntryValues;
