@@ -1,12 +1,11 @@
-import { useState } from 'react';
-import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
+import { useAppSelector } from '../../shared/redux/hooks';
 import { selectLastSyncAt } from '../../shared/redux/phoneBook/selectors';
 import { selectIsSignedIn } from '../../shared/redux/phoneBook/sessionSlice';
-import { refreshSharedEntries } from '../../shared/redux/phoneBook/sharedEntryThunks';
 import { selectSyncStatus } from '../../shared/redux/phoneBook/syncSlice';
 import { formatDayAndTime } from '../../shared/utils/time';
 import { AppButton } from '../common/AppButton';
 import { Notice } from '../common/Notice';
+import { useManualRefresh } from './useManualRefresh';
 
 const CAUSES = {
   offline: 'Offline.',
@@ -16,20 +15,14 @@ const CAUSES = {
 
 /** Says why the shared entries are read-only, and how old they are. */
 export const SyncNotice = () => {
-  const dispatch = useAppDispatch();
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const status = useAppSelector(selectSyncStatus);
   const lastSyncAt = useAppSelector(selectLastSyncAt);
-  const [isRetrying, setIsRetrying] = useState(false);
+  const { isRefreshing, refreshEntries } = useManualRefresh();
   if (!isSignedIn || status === 'succeeded') {
     return null;
   }
 
-  const retryRefresh = async () => {
-    setIsRetrying(true);
-    await dispatch(refreshSharedEntries());
-    setIsRetrying(false);
-  };
   const cacheState = lastSyncAt
     ? `Shared numbers are read-only. Last updated ${formatDayAndTime(lastSyncAt, Date.now())}`
     : 'Shared numbers have not been downloaded yet.';
@@ -44,8 +37,8 @@ export const SyncNotice = () => {
           label="Try again"
           variant="text"
           color="warning"
-          isLoading={isRetrying}
-          onPress={retryRefresh}
+          isLoading={isRefreshing}
+          onPress={refreshEntries}
         />
       )}
     </Notice>

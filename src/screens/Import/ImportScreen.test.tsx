@@ -79,3 +79,19 @@ test('stays ready when the picker is canceled', async () => {
   await chooseFile(null);
   expect(queryButton('Choose file')).toBeEnabled();
 });
+
+test('a double tap opens one picker', async () => {
+  const { pickSpreadsheet } = services.documentPicker;
+  pickSpreadsheet.mockReturnValue(new Promise(() => {}));
+  await pressButton('Choose file');
+  await pressButton('Choose file');
+  expect(pickSpreadsheet).toHaveBeenCalledTimes(1);
+});
+
+test('opens the picker again after it fails', async () => {
+  services.documentPicker.pickSpreadsheet.mockRejectedValueOnce(new Error());
+  await pressButton('Choose file');
+  expect(screen.getByText(/could not be opened/)).toBeOnTheScreen();
+  await chooseFile(createCsvDocument(LINES));
+  expect(queryButton('Add 1 number')).toBeOnTheScreen();
+});

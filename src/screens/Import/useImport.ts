@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { getApiFailure } from '../../services/api/apiError';
 import type { ImportPreview, ImportResult } from '../../services/api/types';
 import { useServices } from '../../services/ServicesContext';
@@ -21,6 +21,7 @@ export const useImport = () => {
   const [step, setStep] = useState<ImportStep>({ name: 'choose' });
   const [isBusy, setIsBusy] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
+  const isPickingRef = useRef(false);
 
   /** A failure keeps the current step. */
   const advanceStep = async (loadStep: () => Promise<ImportStep>) => {
@@ -54,11 +55,22 @@ export const useImport = () => {
     }));
   };
 
-  const chooseFile = () =>
-    documentPicker.pickSpreadsheet().then(
-      file => file && uploadFile(file),
-      () => setErrorMessage('The file could not be opened. Choose it again.'),
-    );
+  const chooseFile = async () => {
+    // The native picker rejects a call while it is open.
+    if (isPickingRef.current) {
+      return;
+    }
+    isPickingRef.current = true;
+    const file = await documentPicker
+      .pickSpreadsheet()
+      .catch(() =>
+        setErrorMessage('The file could not be opened. Choose it again.'),
+      );
+    isPickingRef.current = false;
+    if (file) {
+      await uploadFile(file);
+    }
+  };
 
   const confirmPreview = (preview: ImportPreview, rowNumbers: number[]) =>
     advanceStep(async () => ({

@@ -1,9 +1,10 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import DraggableFlatList, {
   ScaleDecorator,
   type DragEndParams,
   type RenderItem,
 } from 'react-native-draggable-flatlist';
+import type { SharedValue } from 'react-native-reanimated';
 import { ListHeading } from '../../components/phone/ListHeading';
 import { useAppDispatch } from '../../shared/redux/hooks';
 import {
@@ -12,16 +13,25 @@ import {
 } from '../../shared/redux/phoneBook/entryThunks';
 import type { PhoneEntry } from '../../shared/utils/phoneEntries';
 import { layoutStyles } from '../../styles/layout';
-import { COMMON_LIST_PROPS, type ListProps } from './CallList';
 import { DeleteSharedDialog } from './DeleteSharedDialog';
 import { EditableEntryRow } from './EditableEntryRow';
 import type { ListItem } from './listItems';
+import { COMMON_LIST_PROPS, type ListProps } from './listProps';
 import { MoveSheet } from './MoveSheet';
 
 // With the default spring, a drop is reported 800 ms late.
 const DROP_SPRING = { mass: 1, stiffness: 900, damping: 60 };
 // Above the platform's touch slop, so that a swipe outside a handle scrolls.
 const DRAG_ACTIVATION_DISTANCE = 12;
+
+/**
+ * The list resets these only when its data changes. Stale values would let a
+ * swipe and a tap on a handle reorder the entries.
+ */
+interface DragState {
+  touchTranslate: SharedValue<number>;
+  activeIndexAnim: SharedValue<number>;
+}
 
 interface Props extends ListProps {
   canDrag: boolean;
@@ -32,6 +42,7 @@ export const EditList = ({ canDrag, ...listProps }: Props) => {
   const [movedEntryId, setMovedEntryId] = useState<string>();
   const [entryToDelete, setEntryToDelete] = useState<PhoneEntry>();
   const [outsideDropCount, setOutsideDropCount] = useState(0);
+  const dragStateRef = useRef<DragState>(null);
 
   const deleteEntry = useCallback(
     (entry: PhoneEntry) =>
@@ -61,8 +72,12 @@ export const EditList = ({ canDrag, ...listProps }: Props) => {
   );
 
   const saveDrop = ({ data, from, to }: DragEndParams<ListItem>) => {
+    if (from === to) {
+      dragStateRef.current?.activeIndexAnim.set(-1);
+      return;
+    }
     const droppedItem = data[to];
-    if (from === to || !droppedItem || 'heading' in droppedItem) {
+    if (!droppedItem || 'heading' in droppedItem) {
       return;
     }
     const { scope } = droppedItem.entry;
@@ -88,6 +103,10 @@ export const EditList = ({ canDrag, ...listProps }: Props) => {
         {...listProps}
         keyExtractor={item => item.key}
         renderItem={renderItem}
+        onAnimValInit={dragState => {
+          dragStateRef.current = dragState;
+        }}
+        onDragBegin={() => dragStateRef.current?.touchTranslate.set(0)}
         onDragEnd={saveDrop}
         animationConfig={DROP_SPRING}
         activationDistance={DRAG_ACTIVATION_DISTANCE}

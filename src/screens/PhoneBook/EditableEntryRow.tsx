@@ -58,6 +58,7 @@ export const EditableEntryRow = memo((props: Props) => {
         <Touchable
           testID={`drag-handle-${entry.label}`}
           aria-hidden
+          accessible={false}
           tabIndex={-1}
           disabled={!onDragStart}
           onPressIn={onDragStart}

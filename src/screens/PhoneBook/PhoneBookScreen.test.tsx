@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
+import { makeMutable } from 'react-native-reanimated';
 import {
   addEntry,
   editOnServer,
@@ -83,10 +84,37 @@ describe('personal entries', () => {
   });
 });
 
+describe('the drag state', () => {
+  let animatedValues;
+
+  const getListProps = () => screen.UNSAFE_getByType(DraggableFlatList).props;
+
+  beforeEach(async () => {
+    await renderSignedIn(createEntries(3));
+    await pressButton('Edit');
+    animatedValues = {
+      touchTranslate: makeMutable(150),
+      activeIndexAnim: makeMutable(1),
+    };
+    getListProps().onAnimValInit(animatedValues);
+  });
+
+  test('starts without the translation of an earlier swipe', () => {
+    getListProps().onDragBegin(1);
+    expect(animatedValues.touchTranslate.get()).toBe(0);
+  });
+
+  test('ends when a row is dropped at its own index', async () => {
+    await dropItem(1, 1);
+    expect(animatedValues.activeIndexAnim.get()).toBe(-1);
+  });
+});
+
 describe('shared entries', () => {
   let backend;
 
-  const listServerLabels = () => backend.phoneBook.entries.map(e => e.label);
+  const listServerLabels = () =>
+    backend.phoneBook.entries.map(({ label }) => label);
 
   beforeEach(async () => {
     ({ backend } = await renderSignedIn([...'ABC'].map(label => ({ label }))));
@@ -148,12 +176,22 @@ describe('search', () => {
     expect(screen.queryByLabelText('Search numbers')).toBeNull();
   });
 
-  test.each([' UNIT 39 ', '5551039'])('finds an entry by "%s"', async query => {
-    await renderSignedIn(createEntries(40));
-    fillFields({ 'Search numbers': query });
-    expect(screen.getByRole('button', { name: /^Unit/ })).toHaveTextContent(
-      /Unit 39/,
-    );
+  test.each([' UNIT 39 ', '5551039', '(555)-1039'])(
+    'finds an entry by "%s"',
+    async query => {
+      await renderSignedIn(createEntries(40));
+      fillFields({ 'Search numbers': query });
+      expect(screen.getByRole('button', { name: /^Unit/ })).toHaveTextContent(
+        /Unit 39/,
+      );
+    },
+  );
+
+  test('does not hide an entry that is added', async () => {
+    await renderSignedIn(createEntries(10));
+    fillFields({ 'Search numbers': 'Unit 3' });
+    await addEntry('NICU');
+    expect(queryButton('NICU')).toBeOnTheScreen();
   });
 
   test('without a match offers Clear', async () => {

@@ -58,7 +58,7 @@ export const PhoneBookScreen = ({ navigation }: ScreenProps<'PhoneBook'>) => {
     [entries, institutionName, query],
   );
 
-  // Where WebSockets are blocked, nothing else reports another device's edit.
+  // Where WebSockets are blocked, the cache can be one poll interval old.
   useEffect(() => {
     dispatch(refreshSharedEntries());
   }, [dispatch]);
@@ -77,7 +77,11 @@ export const PhoneBookScreen = ({ navigation }: ScreenProps<'PhoneBook'>) => {
       icon="plus"
       variant={isLandscape ? 'text' : 'outlined'}
       isLarge={!isLandscape}
-      onPress={() => navigation.navigate('PhoneEntryEditor', {})}
+      onPress={() => {
+        // A query would hide the new entry.
+        setQuery('');
+        navigation.navigate('PhoneEntryEditor', {});
+      }}
     />
   );
   const header = (

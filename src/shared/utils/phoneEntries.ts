@@ -56,12 +56,12 @@ export const upsertEntry = <Entry extends { id: string }>(
     ? entries.map(other => (other.id === entry.id ? entry : other))
     : [...entries, entry];
 
-/** Keeps the entries whose label, numbers or category contain every word of `query`. */
+/** Keeps the entries whose label, numbers or category contain every word of `query`. A number's separators also split words. */
 export const searchEntries = (
   entries: PhoneEntry[],
   query: string,
 ): PhoneEntry[] => {
-  const words = query.toLowerCase().match(/\S+/g);
+  const words = query.toLowerCase().match(/[^\s().-]+/g);
   if (!words) {
     return entries;
   }
