@@ -8,6 +8,7 @@ import { layoutStyles } from '../../styles/layout';
 import { radii, sizes, spacing } from '../../styles/spacing';
 import { createThemedStyles } from '../../styles/theme';
 import { AppText } from './AppText';
+import { createPressHandler } from './doubleTap';
 import { IconButton } from './IconButton';
 import { Toast } from './Toast';
 
@@ -40,7 +41,10 @@ export const BottomSheet = ({
     <Portal>
       <Modal
         visible
-        onDismiss={onDismiss}
+        onDismiss={createPressHandler({
+          onPress: onDismiss,
+          ignoresDoubleTap: true,
+        })}
         overlayAccessibilityLabel="Dismiss"
         style={styles.wrapper}
         contentContainerStyle={[styles.container, { width }]}

@@ -59,6 +59,7 @@ export const ConfirmDialog = ({
             <AppButton
               label={confirmLabel}
               color={isDestructive ? 'critical' : 'primary'}
+              ignoresDoubleTap
               onPress={onConfirm}
               style={styles.action}
             />

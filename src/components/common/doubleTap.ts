@@ -27,13 +27,13 @@ const trackPress = (event: GestureResponderEvent | undefined): boolean => {
 
 export interface PressProps {
   onPress: () => void;
-  /** Set it on every control that records or removes something in an event. */
+  /** Set it on every control that records or removes something, or closes what a tap just opened. */
   ignoresDoubleTap?: boolean;
 }
 
 export const createPressHandler =
   ({ onPress, ignoresDoubleTap = false }: Partial<PressProps>) =>
-  (event: GestureResponderEvent): void => {
+  (event?: GestureResponderEvent): void => {
     const isDoubleTap = trackPress(event);
     if (!(isDoubleTap && ignoresDoubleTap)) {
       onPress?.();
