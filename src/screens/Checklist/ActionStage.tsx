@@ -14,46 +14,53 @@ import { CheckRow } from './rows/CheckRow';
 interface Props {
   checklist: Checklist;
   stage: Stage;
+  /** Fewer than the stage's items while the rest of the list is deferred. */
+  rowCount: number;
   onOpenDoses: (item: ActionItem) => void;
 }
 
-export const ActionStage = memo(({ checklist, stage, onOpenDoses }: Props) => {
-  const items = getSectionItems(checklist).action.filter(
-    item => item.stageId === stage.id,
-  );
-  return (
-    <View style={styles.stage}>
-      <View>
-        <View style={layoutStyles.row}>
-          <AppText
-            role="heading"
-            variant="rowTitle"
-            color="primary"
-            style={layoutStyles.fill}
-          >
-            {stage.title}
-          </AppText>
-          <StageProgress checklistId={checklist.id} items={items} />
+export const ActionStage = memo(
+  ({ checklist, stage, rowCount, onOpenDoses }: Props) => {
+    if (rowCount === 0) {
+      return null;
+    }
+    const items = getSectionItems(checklist).action.filter(
+      item => item.stageId === stage.id,
+    );
+    return (
+      <View style={styles.stage}>
+        <View>
+          <View style={layoutStyles.row}>
+            <AppText
+              role="heading"
+              variant="rowTitle"
+              color="primary"
+              style={layoutStyles.fill}
+            >
+              {stage.title}
+            </AppText>
+            <StageProgress checklistId={checklist.id} items={items} />
+          </View>
+          {stage.criteria !== undefined && (
+            <AppText variant="secondary" color="textSecondary">
+              {stage.criteria}
+            </AppText>
+          )}
         </View>
-        {stage.criteria !== undefined && (
-          <AppText variant="secondary" color="textSecondary">
-            {stage.criteria}
-          </AppText>
-        )}
+        <Card>
+          {items.slice(0, rowCount).map(item => (
+            <CheckRow
+              key={item.id}
+              checklistId={checklist.id}
+              item={item}
+              onOpenDoses={onOpenDoses}
+            />
+          ))}
+        </Card>
       </View>
-      <Card>
-        {items.map(item => (
-          <CheckRow
-            key={item.id}
-            checklistId={checklist.id}
-            item={item}
-            onOpenDoses={onOpenDoses}
-          />
-        ))}
-      </Card>
-    </View>
-  );
-});
+    );
+  },
+);
 
 const StageProgress = ({
   checklistId,

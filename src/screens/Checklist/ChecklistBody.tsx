@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
 import { ContinuationBanner } from '../../components/episode/ContinuationBanner';
+import { getSectionItems } from '../../content';
 import type { ActionItem, Checklist } from '../../content/schema';
 import type { Continuation } from '../../shared/episode/model';
+import { useDeferredRowLimit } from '../../shared/hooks/useDeferredRowLimit';
 import { useWindowLayout } from '../../shared/hooks/useWindowLayout';
 import { formatCount } from '../../shared/utils/text';
 import { layoutStyles } from '../../styles/layout';
@@ -26,9 +28,11 @@ export const ChecklistBody = memo(
   ({ checklist, continuation, onOpenDoses }: Props) => {
     const styles = useStyles();
     const isTablet = useWindowLayout() === 'tablet';
-    // The first stage appears at once; React renders the rest right after, without blocking taps.
-    const isComplete = useDeferredValue(true, false);
-    const stages = isComplete ? checklist.stages : checklist.stages.slice(0, 1);
+    const rowLimit = useDeferredRowLimit();
+    const isComplete = rowLimit === Infinity;
+    // A tablet shows the labs and medications at once, in a second column.
+    const hasLastSections = isComplete || isTablet;
+    const actions = getSectionItems(checklist).action.slice(0, rowLimit);
 
     const sections: SectionContent[] = [
       {
@@ -39,11 +43,14 @@ export const ChecklistBody = memo(
             {checklist.tracksBloodLoss && (
               <BloodLossCard checklistId={checklist.id} />
             )}
-            {stages.map(stage => (
+            {checklist.stages.map(stage => (
               <ActionStage
                 key={stage.id}
                 checklist={checklist}
                 stage={stage}
+                rowCount={
+                  actions.filter(action => action.stageId === stage.id).length
+                }
                 onOpenDoses={onOpenDoses}
               />
             ))}
@@ -57,11 +64,11 @@ export const ChecklistBody = memo(
       },
       {
         kind: 'lab',
-        content: isComplete && <LabSection checklist={checklist} />,
+        content: hasLastSections && <LabSection checklist={checklist} />,
       },
       {
         kind: 'medication',
-        content: isComplete && (
+        content: hasLastSections && (
           <>
             <MedicationSection checklist={checklist} />
             <ReferencesLink checklist={checklist} />

@@ -1,5 +1,10 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutRectangle,
+} from 'react-native';
 import type { SectionKind } from '../../content/schema';
 import { verifyPatient } from '../../shared/redux/episodes/patientThunks';
 import { useAppDispatch } from '../../shared/redux/hooks';
@@ -12,6 +17,7 @@ const SECTION_LEAD = 48;
 
 export interface SectionContent {
   kind: SectionKind;
+  /** False while the section is deferred. */
   content: ReactNode;
 }
 
@@ -24,23 +30,40 @@ export const SectionScroller = ({
   const dispatch = useAppDispatch();
   const scrollViewRef = useRef<ScrollView>(null);
   const heightsRef = useRef<number[]>([]);
+  /** The section whose tab was pressed before its first layout. */
+  const pendingIndexRef = useRef<number>(undefined);
   const [currentIndex, setCurrentIndex] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(0);
 
   const getOffset = (index: number): number =>
     heightsRef.current.slice(0, index).reduce((sum, height) => sum + height, 0);
 
-  const storeHeight = (index: number, height: number) => {
+  const scrollToOffset = (y: number) =>
+    scrollViewRef.current?.scrollTo({ y, animated: false });
+
+  const handleSectionLayout = (
+    index: number,
+    { y, height }: LayoutRectangle,
+  ) => {
     // A screen that another one covers can report a height of 0.
     if (height > 0) {
       heightsRef.current[index] = height;
     }
+    if (pendingIndexRef.current === index) {
+      pendingIndexRef.current = undefined;
+      scrollToOffset(y);
+    }
   };
 
   const jumpToSection = (index: number) => {
-    if (dispatch(verifyPatient('touch'))) {
-      setCurrentIndex(index);
-      scrollViewRef.current?.scrollTo({ y: getOffset(index), animated: false });
+    if (!dispatch(verifyPatient('touch'))) {
+      return;
+    }
+    setCurrentIndex(index);
+    const hasLayout = heightsRef.current[index] !== undefined;
+    pendingIndexRef.current = hasLayout ? undefined : index;
+    if (hasLayout) {
+      scrollToOffset(getOffset(index));
     }
   };
 
@@ -66,25 +89,28 @@ export const SectionScroller = ({
         onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
         onTouchStart={() => dispatch(verifyPatient('touch'))}
       >
-        {sections.map(({ kind, content }, index) => (
-          <View
-            key={kind}
-            testID={`section-${kind}`}
-            onLayout={event =>
-              storeHeight(index, event.nativeEvent.layout.height)
-            }
-            style={[
-              layoutStyles.column,
-              // The last section fills the list, so that its heading can reach the top.
-              index === sections.length - 1 && [
-                styles.lastSection,
-                { minHeight: viewportHeight },
-              ],
-            ]}
-          >
-            {content}
-          </View>
-        ))}
+        {sections.map(
+          ({ kind, content }, index) =>
+            content && (
+              <View
+                key={kind}
+                testID={`section-${kind}`}
+                onLayout={event =>
+                  handleSectionLayout(index, event.nativeEvent.layout)
+                }
+                style={[
+                  layoutStyles.column,
+                  // The last section fills the list, so that its heading can reach the top.
+                  index === sections.length - 1 && [
+                    styles.lastSection,
+                    { minHeight: viewportHeight },
+                  ],
+                ]}
+              >
+                {content}
+              </View>
+            ),
+        )}
       </ScrollView>
     </View>
   );

@@ -1,10 +1,11 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { AppText } from '../../components/common/AppText';
 import { ChecklistRows } from '../../components/common/ChecklistRows';
 import { GroupLabel } from '../../components/common/GroupLabel';
 import { Icon } from '../../components/common/Icon';
 import { Touchable } from '../../components/common/Touchable';
 import { CARDIAC_ARREST_ID, checklists, getChecklist } from '../../content';
+import { useDeferredRowLimit } from '../../shared/hooks/useDeferredRowLimit';
 import { layoutStyles } from '../../styles/layout';
 import { radii, sizes, spacing } from '../../styles/spacing';
 import { createThemedStyles } from '../../styles/theme';
@@ -17,11 +18,13 @@ const rareChecklists = checklists
   .filter(({ category }) => category === 'rare')
   .sort((a, b) => (a.title < b.title ? -1 : 1));
 
+/** The pinned row and the common group. */
+const LEADING_ROW_COUNT = 1 + commonChecklists.length;
+
 export const ChecklistGroups = memo(() => {
   const styles = useStyles();
   const openChecklist = useOpenChecklist();
-  // The rare group starts below the first screen, so launch does not wait for it.
-  const showsRareGroup = useDeferredValue(true, false);
+  const rareRowLimit = useDeferredRowLimit() - LEADING_ROW_COUNT;
   const { title } = getChecklist(CARDIAC_ARREST_ID);
   return (
     <>
@@ -38,10 +41,13 @@ export const ChecklistGroups = memo(() => {
       </Touchable>
       <GroupLabel>Common</GroupLabel>
       <ChecklistRows checklists={commonChecklists} onSelect={openChecklist} />
-      {showsRareGroup && (
+      {rareRowLimit > 0 && (
         <>
           <GroupLabel>Rare</GroupLabel>
-          <ChecklistRows checklists={rareChecklists} onSelect={openChecklist} />
+          <ChecklistRows
+            checklists={rareChecklists.slice(0, rareRowLimit)}
+            onSelect={openChecklist}
+          />
         </>
       )}
     </>
