@@ -1,10 +1,9 @@
+import { TEST_LOGIN } from '../../dev/testLogin';
 import { openPhoneBook, submitLogin } from '../support/actions';
 import type { Device } from '../support/device';
 import { allowHttpStatus, failRequests, stallRequests } from './apiFaults';
 import { signInWithEntries } from './institutions';
 import type { ScreenStates } from './screenState';
-
-const UNKNOWN_LOGIN = { username: 'lakeside', password: 'unknown-password' };
 
 const openNewEntry = async (device: Device) => {
   await openPhoneBook(device);
@@ -78,14 +77,15 @@ export const FORM_STATES: ScreenStates = {
   },
   'sign-in-loading': async device => {
     await stallRequests(device, '/auth/login');
-    await submitLogin(device, UNKNOWN_LOGIN);
+    await submitLogin(device, TEST_LOGIN);
     return device
       .getButton('Sign in')
       .and(device.page.locator('[aria-busy=true]'));
   },
   'sign-in-refused': async device => {
-    await failRequests(device, '/auth/login', 401);
-    await submitLogin(device, UNKNOWN_LOGIN);
+    const login = await device.servers.createInstitution();
+    allowHttpStatus(device, 401);
+    await submitLogin(device, { ...login, password: 'wrong-password' });
     return device.getText(/^Sign-in failed/);
   },
 };

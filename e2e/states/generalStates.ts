@@ -1,6 +1,6 @@
 import { ACCEPT_LABEL, openHome } from '../support/actions';
 import type { Device } from '../support/device';
-import { failRequests } from './apiFaults';
+import { allowHttpStatus } from './apiFaults';
 import { startHemorrhage } from './checklistStates';
 import { signInWithEntries, signInWithLongestText } from './institutions';
 import type { OpenState, ScreenStates } from './screenState';
@@ -69,7 +69,10 @@ export const GENERAL_STATES: ScreenStates = {
   },
   'home-signed-out': async device => {
     await signInWithEntries(device);
-    await failRequests(device, '/phone-entries', 401);
+    allowHttpStatus(device, 401);
+    await device.page.evaluate(() => {
+      localStorage['preview.token'] = 'invalid-token';
+    });
     await device.launch();
     return device.getButton('Sign in again');
   },
