@@ -55,7 +55,9 @@ const exceedTimers = async (device: Device) => {
   await tapCheckbox(device, 'Start CPR');
   await tapCheckbox(device, 'Attach pads');
   await tapCheckbox(device, 'Epinephrine');
-  await device.page.clock.fastForward('06:00');
+  await device.tapButtons('Open Massive Transfusion');
+  await tapCheckbox(device, 'Check temperature');
+  await device.page.clock.fastForward('16:00');
 };
 
 const createSectionState =
@@ -121,7 +123,7 @@ export const CHECKLIST_STATES: ScreenStates = {
     await escalateAfterIdleTime(device);
     await tapCheckbox(device, 'Start CPR');
     await device.tapButtons('Different patient');
-    return device.getButton('The new patient: move them');
+    return device.getButton('New patient: move to the new event');
   },
   'checklist-timers-due': async device => {
     await exceedTimers(device);
@@ -135,7 +137,7 @@ export const CHECKLIST_STATES: ScreenStates = {
   'timer-sheet': async device => {
     await openChecklist(device);
     await tapCheckbox(device, 'Call out vital signs');
-    await device.tapButtons(/^Vital signs in /);
+    await device.tapButtons(/^Vital signs .* left$/);
     return device.getDialog();
   },
   'dose-sheet': async device => {

@@ -8,6 +8,7 @@ const TEXT_PAIRS = [
     [color, 'background'],
   ]),
   ...TONES.map(tone => [tone, `${tone}Container`]),
+  ['critical', 'labContainer'],
   ['onPrimary', 'primary'],
   ['onPrimary', 'critical'],
   ['onTimer', 'timerBackground'],

@@ -4,6 +4,7 @@ import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useModalBounds } from '../../shared/hooks/useModalBounds';
 import { useModalRegistration } from '../../shared/hooks/useModalRegistration';
+import { useIsShortWindow } from '../../shared/hooks/useWindowLayout';
 import { layoutStyles } from '../../styles/layout';
 import { radii, sizes, spacing } from '../../styles/spacing';
 import { createThemedStyles } from '../../styles/theme';
@@ -36,6 +37,7 @@ export const BottomSheet = ({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width, maxHeight } = useModalBounds(sizes.sheetWidth, 0);
+  const isShortWindow = useIsShortWindow();
   useModalRegistration();
   return (
     <Portal>
@@ -49,7 +51,12 @@ export const BottomSheet = ({
         style={styles.wrapper}
         contentContainerStyle={[styles.container, { width }]}
       >
-        <View style={[styles.toastArea, { maxHeight }]}>
+        <View
+          style={[
+            isShortWindow ? styles.shortToastArea : styles.toastArea,
+            { maxHeight },
+          ]}
+        >
           <View
             role="dialog"
             aria-label={title}
@@ -79,7 +86,17 @@ export const BottomSheet = ({
             >
               {children}
             </ScrollView>
-            {footer && <View style={styles.content}>{footer}</View>}
+            {footer && (
+              <View
+                style={[
+                  styles.content,
+                  styles.footer,
+                  !hidesTitle && styles.footerDivider,
+                ]}
+              >
+                {footer}
+              </View>
+            )}
           </View>
           <Toast edge="top" />
         </View>
@@ -97,6 +114,7 @@ const useStyles = createThemedStyles(colors => ({
     shadowOpacity: 0,
   },
   toastArea: { paddingTop: TOAST_AREA_HEIGHT },
+  shortToastArea: { paddingTop: spacing.sm },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radii.sheet,
@@ -117,6 +135,8 @@ const useStyles = createThemedStyles(colors => ({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
+  footer: { gap: spacing.sm, paddingTop: spacing.sm },
+  footerDivider: { borderTopWidth: 1, borderColor: colors.divider },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,

@@ -3,11 +3,19 @@ import { View, type ViewProps } from 'react-native';
 import { radii } from '../../styles/spacing';
 import { createThemedStyles } from '../../styles/theme';
 
+interface Props extends ViewProps {
+  /** For a card on a sheet, which is white too. */
+  isOutlined?: boolean;
+}
+
 /** A white card that draws a divider between its children. */
-export const Card = ({ children, style, ...viewProps }: ViewProps) => {
+export const Card = ({ isOutlined, children, style, ...viewProps }: Props) => {
   const styles = useStyles();
   return (
-    <View {...viewProps} style={[styles.card, style]}>
+    <View
+      {...viewProps}
+      style={[styles.card, isOutlined && styles.outlined, style]}
+    >
       {Children.toArray(children)
         .filter(isValidElement)
         .map((child, index) => (
@@ -26,5 +34,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.card,
     boxShadow: `0 2px 4px ${colors.shadow}`,
   },
+  outlined: { borderWidth: 1, borderColor: colors.divider },
   divider: { height: 1, backgroundColor: colors.divider },
 }));

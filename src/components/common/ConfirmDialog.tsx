@@ -3,11 +3,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { useModalBounds } from '../../shared/hooks/useModalBounds';
 import { useModalRegistration } from '../../shared/hooks/useModalRegistration';
+import { useWindowLayout } from '../../shared/hooks/useWindowLayout';
 import { radii, spacing } from '../../styles/spacing';
 import { AppButton } from './AppButton';
 import { AppText } from './AppText';
 
 const DIALOG_WIDTH = 420;
+const LANDSCAPE_DIALOG_WIDTH = 600;
 
 interface Props {
   title: string;
@@ -32,7 +34,11 @@ export const ConfirmDialog = ({
   onCancel,
   children,
 }: Props) => {
-  const { width, maxHeight } = useModalBounds(DIALOG_WIDTH, spacing.lg);
+  const isLandscape = useWindowLayout() === 'landscape';
+  const { width, maxHeight } = useModalBounds(
+    isLandscape ? LANDSCAPE_DIALOG_WIDTH : DIALOG_WIDTH,
+    spacing.lg,
+  );
   useModalRegistration();
   return (
     <Portal>
@@ -40,7 +46,7 @@ export const ConfirmDialog = ({
         <View
           role="alertdialog"
           aria-label={title}
-          style={[styles.body, { maxHeight: maxHeight - 2 * spacing.xl }]}
+          style={[styles.body, { maxHeight: maxHeight - spacing.xl }]}
         >
           <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
             <AppText role="heading" variant="title">

@@ -3,7 +3,7 @@ import { BackHandler, Platform, View } from 'react-native';
 import { Menu } from 'react-native-paper';
 import { useModalRegistration } from '../../shared/hooks/useModalRegistration';
 import { layoutStyles } from '../../styles/layout';
-import { radii, sizes, spacing } from '../../styles/spacing';
+import { radii, spacing } from '../../styles/spacing';
 import { createThemedStyles } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -138,17 +138,17 @@ const useStyles = createThemedStyles(colors => ({
   },
   criticalAnchor: { borderColor: colors.critical },
   menu: {
-    minWidth: 220,
+    minWidth: 200,
     maxWidth: 300,
     paddingVertical: 0,
     borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.divider,
+    borderWidth: 2,
+    borderColor: colors.lab,
+    backgroundColor: colors.labContainer,
   },
-  title: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  divider: { height: 1, backgroundColor: colors.divider },
+  title: { paddingHorizontal: spacing.lg, paddingVertical: 6 },
+  divider: { height: 1, backgroundColor: colors.lab, opacity: 0.2 },
   option: {
-    minHeight: sizes.largeButton,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

@@ -8,10 +8,10 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
 interface Props {
-  message: string;
+  message: ReactNode;
   tone?: Tone;
   icon?: IconName;
-  /** Text buttons, shown below the message. */
+  /** Text buttons, shown beside the message where they fit. */
   children?: ReactNode;
 }
 
@@ -29,7 +29,7 @@ export const Notice = ({
           <Icon name={icon} color={tone} size={18} />
         </View>
         <AppText variant="secondary" color={tone} style={styles.message}>
-          {keepUnitsAttached(message)}
+          {typeof message === 'string' ? keepUnitsAttached(message) : message}
         </AppText>
       </View>
       {children && <View style={styles.actions}>{children}</View>}
@@ -38,8 +38,17 @@ export const Notice = ({
 };
 
 const styles = StyleSheet.create({
-  notice: { borderRadius: radii.control },
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    borderRadius: radii.control,
+  },
   content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 208,
     flexDirection: 'row',
     gap: spacing.sm,
     paddingHorizontal: 10,
@@ -51,6 +60,5 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    marginTop: -spacing.sm,
   },
 });

@@ -5,6 +5,7 @@ import {
   retryStorage,
   setAsideUnreadableData,
 } from '../../shared/redux/persistence/storageThunks';
+import { layoutStyles } from '../../styles/layout';
 import { spacing } from '../../styles/spacing';
 import { AppButton } from './AppButton';
 import { Notice } from './Notice';
@@ -12,7 +13,8 @@ import { Notice } from './Notice';
 const MESSAGES = {
   loading: 'Saved data is still loading. You can keep working.',
   unreadable: 'Changes are not being saved: saved data could not be read.',
-  corrupt: 'Changes are not being saved: some saved data is damaged.',
+  corrupt:
+    'Changes are not being saved: some saved data is damaged. Set it aside to save again.',
   unwritable: 'Changes are not being saved. This device may be full.',
 };
 
@@ -23,7 +25,7 @@ export const StorageNotice = () => {
     return null;
   }
   return (
-    <View role="alert" style={styles.container}>
+    <View role="alert" style={[layoutStyles.column, styles.container]}>
       <Notice icon="content-save-alert-outline" message={MESSAGES[problem]}>
         {problem !== 'loading' && (
           <>
@@ -49,5 +51,5 @@ export const StorageNotice = () => {
 };
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  container: { paddingVertical: spacing.sm },
 });

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import type { Continuation } from '../../shared/episode/model';
 import { getEpisodeStart } from '../../shared/episode/runs';
 import { useEpisodeOverlay } from '../../shared/hooks/useEpisodeOverlay';
+import { useIsNarrowWindow } from '../../shared/hooks/useWindowLayout';
 import { samePatientConfirmed } from '../../shared/redux/episodes/episodesSlice';
 import { separatePatients } from '../../shared/redux/episodes/patientThunks';
 import { selectActiveEpisode } from '../../shared/redux/episodes/selectors';
@@ -50,6 +51,7 @@ const Banner = ({
 }) => {
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const isCrowded = useIsNarrowWindow() && onConfirm !== undefined;
   const ownerSheet = useEpisodeOverlay('touch');
   const startedAt = useAppSelector(state => {
     const episode = selectActiveEpisode(state);
@@ -68,7 +70,7 @@ const Banner = ({
         isInBar
         style={styles.message}
       >
-        {`Continuing the event from ${formatClockTime(startedAt)}`}
+        {`${isCrowded ? 'Event' : 'Continuing the event'} from ${formatClockTime(startedAt)}`}
       </AppText>
       <View style={styles.links}>
         {onConfirm && <Link label="Same patient" onPress={onConfirm} />}
@@ -93,7 +95,7 @@ const Link = ({ label, onPress }: { label: string; onPress: () => void }) => {
 };
 
 const useStyles = createThemedStyles(colors => ({
-  pinned: { paddingHorizontal: spacing.lg, paddingVertical: 6 },
+  pinned: { paddingHorizontal: spacing.sm, paddingTop: 6 },
   banner: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -104,7 +106,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.control,
     backgroundColor: colors.warningContainer,
   },
-  message: { flexGrow: 1, flexBasis: 104, paddingVertical: 2 },
+  message: { flexGrow: 1, flexBasis: 64, paddingVertical: 2 },
   links: { flexDirection: 'row' },
   button: { justifyContent: 'center', paddingHorizontal: spacing.sm },
   link: { textDecorationLine: 'underline' },

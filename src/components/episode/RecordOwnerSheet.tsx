@@ -33,26 +33,26 @@ export const RecordOwnerSheet = ({ since, onClose }: Props) => {
     <>
       <AppButton
         {...answerProps}
-        label="The new patient: move them"
+        label="New patient: move to the new event"
         onPress={() => dispatch(moveToNewEpisode(since))}
       />
       <AppButton
         {...answerProps}
-        label="The earlier patient: start clean"
+        label="Earlier patient: leave in that event"
         onPress={() => dispatch(startNewEpisode())}
       />
     </>
   );
   return (
     <BottomSheet
-      title="Who were these for?"
+      title="Which patient was this for?"
       onDismiss={onClose}
       footer={footer}
     >
       <AppText color="textSecondary">
         {`Recorded since ${formatClockTime(since)}:`}
       </AppText>
-      <Card>
+      <Card isOutlined>
         {entries.map(entry => (
           <TimelineRow
             key={entry.target.id}

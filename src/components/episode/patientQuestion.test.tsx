@@ -219,14 +219,14 @@ describe('an escalation from a screen left open for six hours', () => {
     });
 
     test("moves the new patient's dose, and nothing else, to the new event", async () => {
-      await pressButton('The new patient: move them');
+      await pressButton('New patient: move to the new event');
       await pressButton('Timeline');
       expect(screen.getByText(/^Epinephrine/)).toBeOnTheScreen();
       expect(screen.queryByText(/Magnesium/)).toBeNull();
     });
 
     test("leaves the earlier patient's dose in the earlier event", async () => {
-      await pressButton('The earlier patient: start clean');
+      await pressButton('Earlier patient: leave in that event');
       expect(getCheckbox(EPINEPHRINE)).not.toBeChecked();
     });
   });

@@ -32,7 +32,11 @@ export const CallSheet = ({ entryId, onClose }: Props) => {
   return entry ? (
     <EntrySheet entry={entry} onClose={onClose} />
   ) : (
-    <BottomSheet title="Number removed" onDismiss={onClose}>
+    <BottomSheet
+      title="Number removed"
+      onDismiss={onClose}
+      footer={<AppButton label="OK" variant="outlined" onPress={onClose} />}
+    >
       <Notice message="This number is no longer in the phone book." />
     </BottomSheet>
   );

@@ -1,11 +1,10 @@
-import { View } from 'react-native';
 import { AppButton } from '../../components/common/AppButton';
 import { AppText } from '../../components/common/AppText';
 import { BottomSheet } from '../../components/common/BottomSheet';
-import { Notice } from '../../components/common/Notice';
+import { Card } from '../../components/common/Card';
+import { Caution } from '../../components/common/Caution';
 import type { Item } from '../../content/schema';
-import { radii } from '../../styles/spacing';
-import { createThemedStyles } from '../../styles/theme';
+import { useIsShortWindow } from '../../shared/hooks/useWindowLayout';
 import { CheckRow } from './rows/CheckRow';
 import { MedicationRow } from './rows/MedicationRow';
 
@@ -31,40 +30,34 @@ export const ItemSheet = ({
   items,
   onClose,
 }: Props) => {
-  const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
   return (
     <BottomSheet
       title={title}
       onDismiss={onClose}
       footer={
-        <AppButton
-          label="Back to the checklist"
-          variant="outlined"
-          onPress={onClose}
-        />
+        !isShortWindow && (
+          <AppButton
+            label="Back to the checklist"
+            variant="outlined"
+            onPress={onClose}
+          />
+        )
       }
     >
       {detail !== undefined && (
         <AppText color="textSecondary">{detail}</AppText>
       )}
-      {caution !== undefined && <Notice message={caution} />}
+      {caution !== undefined && <Caution text={caution} />}
       {items.map(item => (
-        <View key={item.id} style={styles.card}>
+        <Card key={item.id} isOutlined>
           {'medication' in item ? (
             <MedicationRow checklistId={checklistId} item={item} />
           ) : (
             <CheckRow checklistId={checklistId} item={item} />
           )}
-        </View>
+        </Card>
       ))}
     </BottomSheet>
   );
 };
-
-const useStyles = createThemedStyles(colors => ({
-  card: {
-    borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.divider,
-  },
-}));

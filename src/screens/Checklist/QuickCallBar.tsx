@@ -157,13 +157,17 @@ const useStyles = createThemedStyles(colors => ({
   rowTile: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     paddingHorizontal: 2,
     paddingVertical: 6,
   },
-  gridTile: { minWidth: '45%', paddingHorizontal: 6, paddingVertical: 2 },
+  gridTile: {
+    justifyContent: 'center',
+    minWidth: '45%',
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+  },
   railTile: { ...layoutStyles.row, paddingHorizontal: spacing.sm },
-  label: { flexShrink: 1, maxWidth: '100%' },
+  label: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   allNumbers: { alignItems: 'center', justifyContent: 'center' },
   prompt: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -131,6 +131,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   criticalControl: {
     flexGrow: 0,
+    marginLeft: 2,
     minWidth: 50,
     backgroundColor: colors.criticalContainer,
   },

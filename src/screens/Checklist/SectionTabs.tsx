@@ -5,6 +5,7 @@ import { Touchable } from '../../components/common/Touchable';
 import type { SectionKind } from '../../content/schema';
 import { spacing } from '../../styles/spacing';
 import { createThemedStyles, useColors } from '../../styles/theme';
+import { fontFamilies } from '../../styles/typography';
 
 interface Props {
   kinds: SectionKind[];
@@ -30,6 +31,7 @@ export const SectionTabs = ({ kinds, currentIndex, onSelect }: Props) => {
           >
             <AppText
               variant="tab"
+              style={isCurrent && styles.currentLabel}
               color={isCurrent ? tone : 'textSecondary'}
               isCentered
               isInBar
@@ -50,6 +52,7 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  currentLabel: { fontFamily: fontFamilies.bold },
   tab: {
     flexGrow: 1,
     flexShrink: 1,

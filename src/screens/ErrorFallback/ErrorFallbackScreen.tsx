@@ -1,12 +1,16 @@
 import { useState } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
+import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppButton } from '../../components/common/AppButton';
+import { AppText } from '../../components/common/AppText';
+import { BrandMark } from '../../components/common/BrandMark';
 import { ChecklistRows } from '../../components/common/ChecklistRows';
 import { FooterActions } from '../../components/common/FooterActions';
 import { Notice } from '../../components/common/Notice';
 import { ScrollContent } from '../../components/common/ScrollContent';
-import { checklists, getChecklist } from '../../content';
+import { CARDIAC_ARREST_ID, checklists, getChecklist } from '../../content';
+import { layoutStyles } from '../../styles/layout';
 import { createThemedStyles } from '../../styles/theme';
 import { ReadOnlyChecklist } from './ReadOnlyChecklist';
 
@@ -16,12 +20,30 @@ export const ErrorFallbackScreen = ({ resetErrorBoundary }: FallbackProps) => {
   const [checklistId, setChecklistId] = useState<string | null>(null);
   return (
     <SafeAreaView style={styles.screen}>
-      <ScrollContent key={checklistId}>
+      <View style={[layoutStyles.column, layoutStyles.row]}>
+        <BrandMark size={34} />
+        <AppText
+          role="heading"
+          variant="title"
+          isInBar
+          style={layoutStyles.fill}
+        >
+          {checklistId ? getChecklist(checklistId).title : 'OB Steady'}
+        </AppText>
+      </View>
+      <ScrollContent key={checklistId} style={styles.body}>
         {checklistId ? (
           <ReadOnlyChecklist checklist={getChecklist(checklistId)} />
         ) : (
           <>
             <Notice message="Something went wrong. Your checks and numbers are kept, and you can still read every checklist here." />
+            <AppButton
+              label={getChecklist(CARDIAC_ARREST_ID).title}
+              icon="heart-pulse"
+              color="critical"
+              isLarge
+              onPress={() => setChecklistId(CARDIAC_ARREST_ID)}
+            />
             <ChecklistRows checklists={checklists} onSelect={setChecklistId} />
           </>
         )}
@@ -48,5 +70,6 @@ export const ErrorFallbackScreen = ({ resetErrorBoundary }: FallbackProps) => {
 };
 
 const useStyles = createThemedStyles(colors => ({
-  screen: { flex: 1, backgroundColor: colors.background },
+  screen: { flex: 1, backgroundColor: colors.surface },
+  body: { backgroundColor: colors.background },
 }));

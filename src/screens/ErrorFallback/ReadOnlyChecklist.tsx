@@ -2,6 +2,7 @@ import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
+import { Caution } from '../../components/common/Caution';
 import { Notice } from '../../components/common/Notice';
 import { SECTION_STYLES } from '../../components/common/sectionStyles';
 import type { Checklist, Item } from '../../content/schema';
@@ -10,14 +11,8 @@ import { spacing } from '../../styles/spacing';
 
 const listLines = (item: Item): (string | undefined)[] => {
   if ('medication' in item) {
-    const { interval, maximumDoseText, caution } = item.medication;
-    return [
-      describeMedication(item),
-      item.text,
-      interval,
-      maximumDoseText,
-      caution,
-    ];
+    const { interval, maximumDoseText } = item.medication;
+    return [describeMedication(item), item.text, interval, maximumDoseText];
   }
   if ('labOptions' in item) {
     const prompts = Object.entries(item.criticalLabPrompts ?? {});
@@ -26,13 +21,21 @@ const listLines = (item: Item): (string | undefined)[] => {
       ...prompts.map(([value, prompt]) => `${value}: ${prompt}`),
     ];
   }
-  return [item.text, item.detail, 'caution' in item ? item.caution : undefined];
+  return [item.text, item.detail];
+};
+
+const getCaution = (item: Item): string | undefined => {
+  if ('medication' in item) {
+    return item.medication.caution;
+  }
+  return 'caution' in item ? item.caution : undefined;
 };
 
 const ItemList = ({ items }: { items: Item[] }) => (
   <Card>
     {items.map(item => {
       const [title, ...details] = listLines(item).filter(Boolean);
+      const caution = getCaution(item);
       return (
         <View key={item.id} style={styles.item}>
           <AppText variant="row">{title}</AppText>
@@ -41,6 +44,7 @@ const ItemList = ({ items }: { items: Item[] }) => (
               {line}
             </AppText>
           ))}
+          {caution !== undefined && <Caution text={caution} />}
         </View>
       );
     })}
@@ -51,9 +55,6 @@ export const ReadOnlyChecklist = ({ checklist }: { checklist: Checklist }) => {
   const [actions, ...otherSections] = checklist.sections;
   return (
     <>
-      <AppText role="heading" variant="headline">
-        {checklist.title}
-      </AppText>
       <Notice message="Read-only: doses already given are not shown here." />
       {checklist.stages.map(({ id, title, criteria }) => (
         <Fragment key={id}>
@@ -79,4 +80,4 @@ export const ReadOnlyChecklist = ({ checklist }: { checklist: Checklist }) => {
   );
 };
 
-const styles = StyleSheet.create({ item: { padding: spacing.md } });
+const styles = StyleSheet.create({ item: { gap: 2, padding: spacing.md } });

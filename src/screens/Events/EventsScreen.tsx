@@ -18,6 +18,8 @@ import {
 import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
 import { formatDayAndTime } from '../../shared/utils/time';
 
+const EXPIRY_NOTE = 'What you record is erased 24 hours after its last change.';
+
 export const EventsScreen = ({ navigation }: ScreenProps<'Events'>) => {
   const dispatch = useAppDispatch();
   const activeEpisode = useAppSelector(selectActiveEpisode);
@@ -59,12 +61,17 @@ export const EventsScreen = ({ navigation }: ScreenProps<'Events'>) => {
             </Card>
           </>
         )}
-        {!activeEpisode && earlierEpisodes.length === 0 && (
-          <EmptyState icon="history" title="No events" />
+        {!activeEpisode && earlierEpisodes.length === 0 ? (
+          <EmptyState
+            icon="history"
+            title="No events"
+            message={`Start a checklist, and its timeline is listed here. ${EXPIRY_NOTE}`}
+          />
+        ) : (
+          <AppText variant="secondary" color="textSecondary" isCentered>
+            {EXPIRY_NOTE}
+          </AppText>
         )}
-        <AppText variant="secondary" color="textSecondary" isCentered>
-          Each checklist is erased 24 hours after its last change.
-        </AppText>
       </ScrollContent>
     </Screen>
   );

@@ -5,7 +5,7 @@ import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import type { IconName } from '../../components/common/Icon';
 import { IconTile } from '../../components/common/IconTile';
-import { EntryVersion } from '../../components/phone/EntryVersion';
+import { EntryVersions } from '../../components/phone/EntryVersions';
 import type { PhoneEntryChange } from '../../services/api/types';
 import { useAppSelector } from '../../shared/redux/hooks';
 import {
@@ -66,10 +66,12 @@ export const ChangeCard = memo(({ change, onRestore }: Props) => {
           </View>
         </View>
         {before && after && (
-          <>
-            <EntryVersion caption="Before" values={before} />
-            <EntryVersion caption="After" values={after} />
-          </>
+          <EntryVersions
+            versions={[
+              { caption: 'Before', values: before },
+              { caption: 'After', values: after },
+            ]}
+          />
         )}
         {isRestorable && (
           <AppButton

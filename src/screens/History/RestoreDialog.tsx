@@ -1,5 +1,5 @@
 import { ConfirmDialog } from '../../components/common/ConfirmDialog';
-import { EntryVersion } from '../../components/phone/EntryVersion';
+import { EntryVersions } from '../../components/phone/EntryVersions';
 import type {
   PhoneEntryChange,
   PhoneEntryValues,
@@ -41,8 +41,12 @@ export const RestoreDialog = ({ change, restoredValues, onClose }: Props) => {
       onConfirm={restoreEntry}
       onCancel={onClose}
     >
-      {currentEntry && <EntryVersion caption="Now" values={currentEntry} />}
-      <EntryVersion caption="After restoring" values={restoredValues} />
+      <EntryVersions
+        versions={[
+          ...(currentEntry ? [{ caption: 'Now', values: currentEntry }] : []),
+          { caption: 'After restoring', values: restoredValues },
+        ]}
+      />
     </ConfirmDialog>
   );
 };

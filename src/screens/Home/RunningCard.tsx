@@ -79,7 +79,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: spacing.sm,
     borderRadius: radii.card,
     borderWidth: 1,
-    borderColor: colors.brandDark,
+    borderColor: colors.brand,
     backgroundColor: colors.timerBackground,
   },
 }));

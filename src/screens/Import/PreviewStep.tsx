@@ -15,16 +15,18 @@ import { PreviewRow } from './PreviewRow';
 /** The rows that need attention come first. */
 const SECTIONS: { key: ImportRow['status']; title: string; noun: string }[] = [
   { key: 'error', title: 'Skipped until fixed in the file', noun: 'to fix' },
-  { key: 'changed', title: 'Changed: check those to replace', noun: 'changed' },
+  {
+    key: 'changed',
+    title: 'Changed: check the numbers to replace',
+    noun: 'changed',
+  },
   { key: 'new', title: 'New', noun: 'new' },
-  { key: 'duplicate', title: 'Duplicates, skipped', noun: 'duplicate' },
+  { key: 'duplicate', title: 'Duplicates, skipped', noun: 'already listed' },
 ];
 
 const getConfirmLabel = (addCount: number, replaceCount: number): string => {
   if (replaceCount === 0) {
-    return addCount === 0
-      ? 'Nothing to import'
-      : `Add ${formatCount(addCount, 'number')}`;
+    return `Add ${formatCount(addCount, 'number')}`;
   }
   return addCount === 0
     ? `Replace ${formatCount(replaceCount, 'number')}`
@@ -93,11 +95,19 @@ export const PreviewStep = (props: Props) => {
       )}
     </View>
   );
-  const confirmButton = (
+  const hasNothingToImport = addCount + selectedRowNumbers.length === 0;
+  const confirmButton = hasNothingToImport ? (
+    <AppButton
+      label="Choose another file"
+      variant="outlined"
+      isLarge
+      isLoading={isBusy}
+      onPress={props.onChooseFile}
+    />
+  ) : (
     <AppButton
       label={getConfirmLabel(addCount, selectedRowNumbers.length)}
       isLarge
-      isDisabled={addCount + selectedRowNumbers.length === 0}
       isLoading={isBusy}
       onPress={() => props.onConfirm(preview, selectedRowNumbers)}
     />

@@ -112,14 +112,22 @@ export const PhoneBookScreen = ({ navigation }: ScreenProps<'PhoneBook'>) => {
         {isEditing && isSignedIn && <SharedTools />}
         {isEditing && (
           <AppText variant="secondary" color="textSecondary">
-            Tap a number to change it, or drag its handle to move it.
+            Tap an unlocked number to change it, or drag its handle to move it.
           </AppText>
         )}
       </View>
     ),
     ListEmptyComponent: isSearching ? (
-      <EmptyState icon="magnify" title="No number found">
-        <AppButton label="Clear" onPress={() => setQuery('')} />
+      <EmptyState
+        icon="magnify"
+        title="No number found"
+        message="Try part of its name, or a few digits."
+      >
+        <AppButton
+          label="Clear"
+          variant="outlined"
+          onPress={() => setQuery('')}
+        />
       </EmptyState>
     ) : (
       <EmptyPhoneBook />

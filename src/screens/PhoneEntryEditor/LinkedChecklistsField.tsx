@@ -7,8 +7,8 @@ import { Card } from '../../components/common/Card';
 import { CheckboxMark } from '../../components/common/CheckboxMark';
 import { ListRow } from '../../components/common/ListRow';
 import { Touchable } from '../../components/common/Touchable';
-import { formatLinkedChecklists } from '../../components/phone/EntryVersion';
 import { checklists } from '../../content';
+import { formatLinkedChecklists } from '../../shared/utils/phoneEntries';
 import { layoutStyles } from '../../styles/layout';
 import { spacing } from '../../styles/spacing';
 
@@ -38,7 +38,7 @@ export const LinkedChecklistsField = ({ checklistIds, onChange }: Props) => {
           title="Linked checklists"
           subtitle={
             formatLinkedChecklists(checklistIds) ||
-            'Show it first on a checklist'
+            'Choose where it appears first'
           }
           onPress={() => setIsOpen(true)}
         />

@@ -1,5 +1,5 @@
 import { ConfirmDialog } from '../../components/common/ConfirmDialog';
-import { EntryVersion } from '../../components/phone/EntryVersion';
+import { EntryVersions } from '../../components/phone/EntryVersions';
 import { formatDayAndTime } from '../../shared/utils/time';
 import type { SaveQuestion } from './useSaveEntry';
 
@@ -40,13 +40,15 @@ export const SaveQuestionDialog = ({
     onCancel={onCancel}
   >
     {question.kind === 'conflict' && (
-      <>
-        <EntryVersion
-          caption={`Theirs, saved ${formatDayAndTime(question.storedEntry.updatedAt, Date.now())}`}
-          values={question.storedEntry}
-        />
-        <EntryVersion caption="Yours" values={question.edit.values} />
-      </>
+      <EntryVersions
+        versions={[
+          {
+            caption: `Theirs, saved ${formatDayAndTime(question.storedEntry.updatedAt, Date.now())}`,
+            values: question.storedEntry,
+          },
+          { caption: 'Yours', values: question.edit.values },
+        ]}
+      />
     )}
   </ConfirmDialog>
 );

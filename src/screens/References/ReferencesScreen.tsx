@@ -37,10 +37,12 @@ export const ReferencesScreen = ({ route }: ScreenProps<'References'>) => {
           />
           <View style={styles.block}>
             <AppText variant="label" color="textSecondary">
-              Follows
+              Based on
             </AppText>
             {careBundles.map(({ id, title }) => (
-              <AppText key={id}>{title}</AppText>
+              <AppText key={id} style={styles.bundleTitle}>
+                {title}
+              </AppText>
             ))}
           </View>
         </Card>
@@ -114,6 +116,7 @@ const ElementList = ({ title, texts }: { title: string; texts: string[] }) =>
 
 const styles = StyleSheet.create({
   block: { paddingHorizontal: spacing.md, paddingVertical: 10 },
+  bundleTitle: { paddingVertical: spacing.xs },
   citation: { flexDirection: 'row', paddingLeft: spacing.md },
   number: { minWidth: 26, paddingTop: spacing.md },
   citationText: { paddingVertical: spacing.md },

@@ -29,7 +29,7 @@ export const MoveTimeSheet = ({ episode, entry, onClose }: Props) => {
   const footer = (
     <View style={layoutStyles.row}>
       <AppButton
-        label="Start over"
+        label="Original time"
         variant="outlined"
         isLarge
         isDisabled={minutes === 0}

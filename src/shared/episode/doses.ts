@@ -112,6 +112,6 @@ export const getNextDoseWarning = (
   const minimumMs = getMinimumIntervalMs(item);
   const earliestAt = last.record.recordedAt + minimumMs;
   return minimumMs > 0 && now < earliestAt
-    ? `Another dose before ${formatClockTime(earliestAt)} is early.`
+    ? `If repeated: not before ${formatClockTime(earliestAt)}.`
     : null;
 };

@@ -1,3 +1,4 @@
+import { findChecklist } from '../../content';
 import type { PhoneEntryValues } from '../../services/api/types';
 import { CATEGORY_LABELS } from './phoneCategories';
 import { buildDialString, formatNumber } from './phoneNumbers';
@@ -71,3 +72,8 @@ export const searchEntries = (
     return words.every(word => text.includes(word));
   });
 };
+
+export const formatLinkedChecklists = (checklistIds: string[]): string =>
+  checklistIds
+    .map(id => findChecklist(id)?.title ?? 'A checklist of a newer app version')
+    .join(', ');

@@ -11,6 +11,7 @@ import { useAppSelector } from '../../../shared/redux/hooks';
 import { formatVolume } from '../../../shared/utils/text';
 import { layoutStyles } from '../../../styles/layout';
 import { spacing } from '../../../styles/spacing';
+import { typography } from '../../../styles/typography';
 import { BloodLossSheet } from './BloodLossSheet';
 
 export const BloodLossCard = memo(
@@ -26,8 +27,11 @@ export const BloodLossCard = memo(
               <AppText variant="secondary" color="textSecondary">
                 Blood loss so far
               </AppText>
-              <AppText variant="headline" style={styles.total}>
-                {totalMl > 0 ? formatVolume(totalMl) : '– mL'}
+              <AppText
+                variant={totalMl > 0 ? 'headline' : 'row'}
+                style={styles.total}
+              >
+                {totalMl > 0 ? formatVolume(totalMl) : 'None entered'}
               </AppText>
             </View>
             <AppButton
@@ -55,5 +59,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
   },
-  total: { marginTop: -spacing.xs },
+  total: { marginTop: -spacing.xs, lineHeight: typography.headline.lineHeight },
 });

@@ -54,26 +54,29 @@ export const BloodLossSheet = ({ checklistId, onClose }: Props) => {
   );
   return (
     <BottomSheet title="Add blood loss" onDismiss={onClose} footer={footer}>
-      <View style={layoutStyles.row}>
-        {QUICK_VOLUMES_ML.map(quickMl => (
-          <AppButton
-            key={quickMl}
-            ignoresDoubleTap
-            label={`+${formatVolume(quickMl)}`}
-            variant="outlined"
-            onPress={() => add(quickMl)}
-            style={styles.quickVolume}
-          />
-        ))}
+      <View style={styles.amounts}>
+        <View style={[layoutStyles.row, styles.quickVolumes]}>
+          {QUICK_VOLUMES_ML.map(quickMl => (
+            <AppButton
+              key={quickMl}
+              ignoresDoubleTap
+              label={`+${formatVolume(quickMl)}`}
+              variant="outlined"
+              onPress={() => add(quickMl)}
+              style={styles.quickVolume}
+            />
+          ))}
+        </View>
+        <AppText
+          variant="display"
+          color={volumeMl === 0 ? 'textSecondary' : 'text'}
+          isCentered
+          aria-live="polite"
+          style={styles.typedVolume}
+        >
+          {formatVolume(volumeMl)}
+        </AppText>
       </View>
-      <AppText
-        variant="display"
-        color={volumeMl === 0 ? 'textSecondary' : 'text'}
-        isCentered
-        aria-live="polite"
-      >
-        {formatVolume(volumeMl)}
-      </AppText>
       <NumberPad
         value={volumeMl}
         maximum={MAXIMUM_VOLUME_ML}
@@ -108,6 +111,9 @@ export const BloodLossSheet = ({ checklistId, onClose }: Props) => {
 };
 
 const styles = StyleSheet.create({
+  amounts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  quickVolumes: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
+  typedVolume: { flexGrow: 1, flexBasis: 160 },
   quickVolume: { flexGrow: 1, flexShrink: 1 },
   entry: {
     flexDirection: 'row',

@@ -2,6 +2,10 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { Touchable } from '../../../components/common/Touchable';
+import {
+  useIsShortWindow,
+  useWindowLayout,
+} from '../../../shared/hooks/useWindowLayout';
 import { radii, sizes, spacing } from '../../../styles/spacing';
 import { createThemedStyles } from '../../../styles/theme';
 
@@ -17,6 +21,12 @@ interface Props {
 /** Whole numbers on keys sized for gloves, with no system keyboard over the sheet. */
 export const NumberPad = ({ value, maximum, onChange }: Props) => {
   const styles = useStyles();
+  const isLandscape = useWindowLayout() === 'landscape';
+  const keyStyle = [
+    styles.key,
+    !useIsShortWindow() && styles.tallKey,
+    isLandscape && styles.narrowKey,
+  ];
   return (
     <View style={styles.pad}>
       {DIGIT_KEYS.map(digits => {
@@ -26,7 +36,7 @@ export const NumberPad = ({ value, maximum, onChange }: Props) => {
             key={digits}
             disabled={nextValue > maximum}
             onPress={() => onChange(nextValue)}
-            style={styles.key}
+            style={keyStyle}
           >
             <AppText variant="headline" isInBar>
               {digits}
@@ -37,7 +47,7 @@ export const NumberPad = ({ value, maximum, onChange }: Props) => {
       <Touchable
         aria-label="Erase last digit"
         onPress={() => onChange(Math.floor(value / 10))}
-        style={styles.key}
+        style={keyStyle}
       >
         <Icon name="backspace-outline" color="text" />
       </Touchable>
@@ -47,10 +57,11 @@ export const NumberPad = ({ value, maximum, onChange }: Props) => {
 
 const useStyles = createThemedStyles(colors => ({
   pad: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tallKey: { minHeight: sizes.largeButton },
+  narrowKey: { flexBasis: '15%' },
   key: {
     flexGrow: 1,
     flexBasis: '30%',
-    minHeight: sizes.largeButton,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,

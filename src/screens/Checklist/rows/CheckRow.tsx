@@ -2,10 +2,10 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { AppButton } from '../../../components/common/AppButton';
 import { AppText } from '../../../components/common/AppText';
+import { Caution } from '../../../components/common/Caution';
 import { CheckboxMark } from '../../../components/common/CheckboxMark';
 import { Icon } from '../../../components/common/Icon';
 import { IconButton } from '../../../components/common/IconButton';
-import { Notice } from '../../../components/common/Notice';
 import { Touchable } from '../../../components/common/Touchable';
 import type { ActionItem, ConsiderItem } from '../../../content/schema';
 import {
@@ -15,7 +15,7 @@ import {
   toggleItem,
 } from '../../../shared/redux/episodes/recordThunks';
 import { useAppDispatch } from '../../../shared/redux/hooks';
-import { formatCount, keepUnitsAttached } from '../../../shared/utils/text';
+import { keepUnitsAttached } from '../../../shared/utils/text';
 import { formatClockTime } from '../../../shared/utils/time';
 import { layoutStyles } from '../../../styles/layout';
 import { RepeatSummary } from './RepeatSummary';
@@ -88,12 +88,16 @@ export const CheckRow = memo(({ checklistId, item, onOpenDoses }: Props) => {
             )}
           </View>
         </View>
-        {action?.caution !== undefined && <Notice message={action.caution} />}
+        {action?.caution !== undefined && <Caution text={action.caution} />}
       </Touchable>
       {action?.isRepeatable && lastRecord && (
         <View style={rowStyles.footer}>
           <RepeatSummary
-            countText={`Done ${formatCount(records.length, 'time')}`}
+            countText={
+              records.length === 1
+                ? 'Done once'
+                : `Done ${records.length} times`
+            }
             lastAt={lastRecord.recordedAt}
           >
             <IconButton

@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { AppText } from '../../../components/common/AppText';
+import { Caution } from '../../../components/common/Caution';
 import { CheckboxMark } from '../../../components/common/CheckboxMark';
-import { Notice } from '../../../components/common/Notice';
 import { Touchable } from '../../../components/common/Touchable';
 import type { MedicationItem } from '../../../content/schema';
 import {
@@ -87,7 +87,7 @@ export const MedicationRow = memo(
               )}
             </View>
           </View>
-          {caution !== undefined && <Notice message={caution} />}
+          {caution !== undefined && <Caution text={caution} />}
         </Touchable>
         {relatedDoses.length > 0 && (
           <DoseHistory

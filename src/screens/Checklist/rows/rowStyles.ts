@@ -7,7 +7,7 @@ export const rowStyles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: 10,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

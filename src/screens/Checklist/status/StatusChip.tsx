@@ -39,18 +39,23 @@ export const StatusChip = ({
       onPress={onPress}
       style={[styles.chip, { backgroundColor }]}
     >
-      <AppText variant="caption" color={content} isInBar>
-        {title}
-      </AppText>
-      {status && (
-        <View style={styles.status}>
-          <Icon name={status.icon} color={content} size={16} />
-          <AppText variant="label" color={content} isInBar>
-            {status.text}
-          </AppText>
-        </View>
+      <View style={styles.text}>
+        <AppText variant="caption" color={content} isInBar>
+          {title}
+        </AppText>
+        {status && (
+          <View style={styles.status}>
+            <Icon name={status.icon} color={content} size={16} />
+            <AppText variant="label" color={content} isInBar>
+              {status.text}
+            </AppText>
+          </View>
+        )}
+        {children}
+      </View>
+      {appearance === 'running' && (
+        <Icon name="chevron-right" color={content} size={20} />
       )}
-      {children}
     </Touchable>
   );
 };
@@ -59,9 +64,11 @@ const styles = StyleSheet.create({
   chip: {
     flexGrow: 1,
     maxWidth: '100%',
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
     paddingHorizontal: spacing.sm,
     borderRadius: radii.control,
   },
+  text: { flexGrow: 1, flexShrink: 1 },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

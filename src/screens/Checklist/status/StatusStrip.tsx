@@ -11,7 +11,7 @@ import {
   selectRunStatus,
 } from '../../../shared/redux/episodes/selectors';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
-import { spacing } from '../../../styles/spacing';
+import { sizes, spacing } from '../../../styles/spacing';
 import { StatusChip } from './StatusChip';
 import { TimerChips } from './TimerChips';
 
@@ -51,8 +51,8 @@ export const StatusStrip = ({ checklistId, onSelectTimer }: Props) => {
         <StatusChip
           appearance="upcoming"
           title="Ended: the clock and timers are off"
-          accessibilityLabel="Ended: the clock and timers are off. Turn them on again"
-          status={{ icon: 'play', text: 'Turn them on again' }}
+          accessibilityLabel="Ended: the clock and timers are off. Tap to resume"
+          status={{ icon: 'play', text: 'Tap to resume' }}
           onPress={() => dispatch(resumeRun(checklistId))}
         />
       )}
@@ -79,6 +79,9 @@ export const StatusStrip = ({ checklistId, onSelectTimer }: Props) => {
 
 const styles = StyleSheet.create({
   strip: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.contentWidth,
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: 6,

@@ -18,7 +18,7 @@ export const TimerChip = ({
   const isDue = remainingSeconds <= 0;
   const duration = formatDuration(Math.abs(remainingSeconds) * 1000);
   const title = isDue ? `${timer.label} due` : timer.label;
-  const text = isDue ? `${duration} ago` : `in ${duration}`;
+  const text = isDue ? `${duration} late` : `${duration} left`;
   return (
     <StatusChip
       appearance={isDue ? 'due' : 'upcoming'}

@@ -1,4 +1,3 @@
-import { BottomSheet } from '../../../components/common/BottomSheet';
 import {
   countDueTimers,
   listVisibleTimers,
@@ -6,9 +5,10 @@ import {
 } from '../../../shared/episode/timers';
 import { useClockValue } from '../../../shared/hooks/useClockValue';
 import { useEpisodeOverlay } from '../../../shared/hooks/useEpisodeOverlay';
-import { useIsShortWindow } from '../../../shared/hooks/useWindowLayout';
+import { useIsNarrowWindow } from '../../../shared/hooks/useWindowLayout';
 import { selectActiveTimers } from '../../../shared/redux/episodes/selectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
+import { DueTimersSheet } from './DueTimersSheet';
 import { StatusChip } from './StatusChip';
 import { TimerChip } from './TimerChip';
 
@@ -19,7 +19,7 @@ interface Props {
 
 /** A few timers, due ones first. Due timers that do not fit are counted on one more chip. */
 export const TimerChips = ({ checklistId, onSelect }: Props) => {
-  const chipLimit = useIsShortWindow() ? 2 : 3;
+  const chipLimit = useIsNarrowWindow() ? 2 : 3;
   const overflowSheet = useEpisodeOverlay('touch');
   const activeTimers = useAppSelector(selectActiveTimers);
   const dueCount = useClockValue(now => countDueTimers(activeTimers, now));
@@ -28,34 +28,34 @@ export const TimerChips = ({ checklistId, onSelect }: Props) => {
     dueCount,
     checklistId,
   );
-  const overflowCount = due.length - chipLimit;
+  // A count of one would take as much room as the timer that it hides.
+  const shownCount = due.length === chipLimit + 1 ? due.length : chipLimit;
+  const overflowCount = due.length - shownCount;
 
-  const renderChip = (activeTimer: ActiveTimer) => (
-    <TimerChip
-      key={activeTimer.timer.id}
-      activeTimer={activeTimer}
-      onPress={() => {
-        overflowSheet.close();
-        onSelect(activeTimer);
-      }}
-    />
-  );
   return (
     <>
-      {[...due, ...upcoming].slice(0, chipLimit).map(renderChip)}
+      {[...due, ...upcoming].slice(0, shownCount).map(activeTimer => (
+        <TimerChip
+          key={activeTimer.timer.id}
+          activeTimer={activeTimer}
+          onPress={() => onSelect(activeTimer)}
+        />
+      ))}
       {overflowCount > 0 && (
         <StatusChip
           appearance="due"
-          title="More due"
+          title={`${overflowCount} more due`}
           accessibilityLabel={`${overflowCount} more due`}
-          status={{ icon: 'bell-ring', text: `+${overflowCount}` }}
+          status={{ icon: 'bell-ring', text: 'Show all' }}
           onPress={() => overflowSheet.open(true)}
         />
       )}
       {overflowSheet.subject && (
-        <BottomSheet title="Timers due" onDismiss={overflowSheet.close}>
-          {due.map(renderChip)}
-        </BottomSheet>
+        <DueTimersSheet
+          timers={due}
+          onSelect={onSelect}
+          onClose={overflowSheet.close}
+        />
       )}
     </>
   );

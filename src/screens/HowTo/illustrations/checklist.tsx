@@ -159,13 +159,13 @@ export const TimerIllustration = () => (
     <ControlRow>
       <SampleControl
         caption="Rhythm check due"
-        label="00:12 ago"
+        label="00:12 late"
         icon="bell-ring"
         appearance="due"
       />
       <SampleControl
         caption="Start delivery"
-        label="in 01:48"
+        label="01:48 left"
         icon="timer-sand"
         appearance="warning"
       />

@@ -1,4 +1,4 @@
-import type { Reducer } from '@reduxjs/toolkit';
+import { freeze, type Reducer } from '@reduxjs/toolkit';
 import { persistReducer, type PersistConfig } from 'redux-persist';
 import type { KeyValueStorage } from '../../../services/types';
 import {
@@ -19,8 +19,9 @@ export const createPersistConfig = <State>(
   timeout: 0,
   whitelist: Object.keys(format.schema.entries),
   migrate: async storedState => parseStoredState(format, storedState),
+  // Immer would otherwise deep-freeze everything stored during the first tap.
   stateReconciler: (stored, _previous, current) =>
-    format.merge(stored, current),
+    freeze(format.merge(stored, current), true),
 });
 
 export const persistSlice = <State>(
