@@ -14,7 +14,7 @@ export const hasEnded = (episode: Episode): boolean =>
 /**
  * - `open`: a run is about to be shown, from Home or on return to the foreground.
  * - `change`: a run is about to be changed.
- * - `touch`: any other touch on a screen that shows a run.
+ * - `touch`: every other touch on a screen that shows a run.
  */
 export type QuestionTrigger = 'open' | 'change' | 'touch';
 
