@@ -11,6 +11,7 @@ import {
 } from '../../shared/episode/timeline';
 import { useClockValue } from '../../shared/hooks/useClockValue';
 import { useCopyText } from '../../shared/hooks/useCopyText';
+import { useDeferredRowLimit } from '../../shared/hooks/useDeferredRowLimit';
 import { formatVolume } from '../../shared/utils/text';
 import { formatDuration } from '../../shared/utils/time';
 import { spacing } from '../../styles/spacing';
@@ -28,6 +29,7 @@ interface Props {
 
 export const EpisodeTimeline = ({ episode, onSelectEntry }: Props) => {
   const entries = useMemo(() => buildTimeline(episode), [episode]);
+  const rowLimit = useDeferredRowLimit();
   const bloodLossMl = sumBloodLoss(episode.records);
   return (
     <>
@@ -49,7 +51,7 @@ export const EpisodeTimeline = ({ episode, onSelectEntry }: Props) => {
         </View>
       </Card>
       <Card>
-        {entries.map(entry => (
+        {entries.slice(0, rowLimit).map(entry => (
           <TimelineRow
             key={`${entry.target.field}-${entry.target.id}`}
             entry={entry}

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { findDoseGroup, findItem, getChecklist } from '../../content';
 import { getRegimenKey } from '../../content/regimen';
 import type { MedicationItem } from '../../content/schema';
@@ -20,16 +21,18 @@ export const listDoses = (records: EpisodeRecord[]): Dose[] =>
     return item && 'medication' in item ? [{ record, item }] : [];
   });
 
-/** The doses of the patient that `checklistId` treats: the mother or the newborn. */
-export const listPatientDoses = (
-  records: EpisodeRecord[],
-  checklistId: string,
-): Dose[] => {
-  const { patientType } = getChecklist(checklistId);
-  return listDoses(records).filter(
-    dose => getChecklist(dose.record.checklistId).patientType === patientType,
-  );
-};
+/**
+ * The doses of the patient that `checklistId` treats: the mother or the newborn.
+ * Memoized, because every medication row asks for them after every change.
+ */
+export const listPatientDoses = weakMapMemoize(
+  (records: EpisodeRecord[], checklistId: string): Dose[] => {
+    const { patientType } = getChecklist(checklistId);
+    return listDoses(records).filter(
+      dose => getChecklist(dose.record.checklistId).patientType === patientType,
+    );
+  },
+);
 
 /** True for the same row, in the same checklist or in another. */
 export const isSameRegimen = (a: MedicationItem, b: MedicationItem): boolean =>
