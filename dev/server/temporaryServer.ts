@@ -6,7 +6,7 @@ import type { Credentials } from '../../src/services/api/types';
 import { TEST_INSTITUTION_NAME, TEST_LOGIN } from '../testLogin';
 import { PYTHON_PATH, SERVER_ENVIRONMENT } from './environment';
 
-export interface TemporaryServer {
+interface TemporaryServer {
   apiUrl: string;
   /** Returns the login of a new, empty institution. */
   createInstitution(name?: string): Promise<Credentials>;

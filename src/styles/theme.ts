@@ -3,7 +3,7 @@ import { DefaultTheme, useTheme, type MD3Theme } from 'react-native-paper';
 import { darkColors, lightColors, type Colors } from './colors';
 import { typography } from './typography';
 
-export type AppTheme = MD3Theme & { colors: Colors };
+type AppTheme = MD3Theme & { colors: Colors };
 
 // Paper's Babel plugin does not know MD3DarkTheme: importing it bundles all of Paper.
 const createTheme = (colors: Colors, isDark: boolean): AppTheme => ({

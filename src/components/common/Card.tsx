@@ -1,21 +1,19 @@
-import { Children, Fragment, isValidElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { radii } from '../../styles/spacing';
 import { createThemedStyles } from '../../styles/theme';
 
-interface Props extends ViewProps {
+interface Props {
   /** For a card on a sheet, which is white too. */
   isOutlined?: boolean;
+  children: ReactNode;
 }
 
 /** A white card that draws a divider between its children. */
-export const Card = ({ isOutlined, children, style, ...viewProps }: Props) => {
+export const Card = ({ isOutlined, children }: Props) => {
   const styles = useStyles();
   return (
-    <View
-      {...viewProps}
-      style={[styles.card, isOutlined && styles.outlined, style]}
-    >
+    <View style={[styles.card, isOutlined && styles.outlined]}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((child, index) => (

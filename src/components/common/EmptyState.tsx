@@ -11,7 +11,7 @@ import { Icon, type IconName } from './Icon';
 interface Props {
   icon: IconName;
   title: string;
-  message?: string;
+  message: string;
   tone?: Tone;
   /** The button for the next step. */
   children?: ReactNode;
@@ -31,11 +31,9 @@ export const EmptyState = ({
       <AppText role="heading" variant="title" isCentered>
         {title}
       </AppText>
-      {message !== undefined && (
-        <AppText color="textSecondary" isCentered>
-          {message}
-        </AppText>
-      )}
+      <AppText color="textSecondary" isCentered>
+        {message}
+      </AppText>
       {children && <View style={styles.action}>{children}</View>}
     </View>
   );

@@ -8,19 +8,17 @@ interface Props extends PressProps {
   icon: IconName;
   accessibilityLabel: string;
   color?: ColorName;
-  isDisabled?: boolean;
 }
 
 export const IconButton = ({
   icon,
   accessibilityLabel,
   color = 'text',
-  isDisabled,
   ...pressProps
 }: Props) => (
   <Touchable
     aria-label={accessibilityLabel}
-    disabled={isDisabled}
+
     {...pressProps}
     style={styles.button}
   >

@@ -15,7 +15,7 @@ interface Row extends MedicationItem {
 }
 
 /** Declares that rows of one drug with these `text` values are separate doses. */
-export interface DistinctPurposes {
+interface DistinctPurposes {
   drugId: string;
   purposes: string[];
   reason: string;

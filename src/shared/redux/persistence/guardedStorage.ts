@@ -13,7 +13,7 @@ type StatusStore = Pick<
   'dispatch' | 'getState'
 >;
 
-export const readStorageKey = (
+const readStorageKey = (
   storage: KeyValueStorage,
   key: string,
 ): Promise<string | null> =>

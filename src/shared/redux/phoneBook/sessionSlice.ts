@@ -8,7 +8,7 @@ const sessionSchema = v.object({
   id: v.string(),
   institution: institutionSchema,
 });
-export type Session = v.InferOutput<typeof sessionSchema>;
+type Session = v.InferOutput<typeof sessionSchema>;
 
 const storedSchema = v.object({
   session: v.nullable(sessionSchema),
