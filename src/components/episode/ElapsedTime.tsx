@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { getElapsedMs } from '../../shared/episode/runs';
+import { getElapsedMs, isRunning } from '../../shared/episode/runs';
 import { useClockValue } from '../../shared/hooks/useClockValue';
 import { selectRun } from '../../shared/redux/episodes/selectors';
 import { useAppSelector } from '../../shared/redux/hooks';
@@ -20,7 +20,7 @@ export const ElapsedTime = ({ checklistId, variant = 'headline' }: Props) => {
   const text = useClockValue(now =>
     formatDuration(run ? getElapsedMs(run, now) : 0),
   );
-  const hasEnded = run !== undefined && run.endedAt !== null;
+  const hasEnded = run !== undefined && !isRunning(run);
   const isLarge = variant === 'headline';
   return (
     <View style={styles.row}>

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { getChecklist } from '../../content';
 import { describeMedication, listDoses } from '../../shared/episode/doses';
 import type { Episode } from '../../shared/episode/model';
-import { getLastChangedRun } from '../../shared/episode/runs';
+import { getLastChangedRun, isRunning } from '../../shared/episode/runs';
 import { useClockValue } from '../../shared/hooks/useClockValue';
 import { useWindowLayout } from '../../shared/hooks/useWindowLayout';
 import { samePatientConfirmed } from '../../shared/redux/episodes/episodesSlice';
@@ -76,8 +76,8 @@ const LastUse = ({ episode }: { episode: Episode }) => {
   return (
     <AppText color="textSecondary" isCentered>
       {getChecklist(run.checklistId).title}{' '}
-      {run.endedAt === null ? 'was last used' : 'has ended, and was last used'}{' '}
-      {age} ago.
+      {isRunning(run) ? 'was last used' : 'has ended, and was last used'} {age}{' '}
+      ago.
     </AppText>
   );
 };

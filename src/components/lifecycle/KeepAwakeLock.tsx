@@ -1,14 +1,12 @@
 import { useEffect } from 'react';
 import { useServices } from '../../services/ServicesContext';
-import { selectRunningChecklistIds } from '../../shared/redux/episodes/selectors';
+import { selectHasRunningChecklist } from '../../shared/redux/episodes/selectors';
 import { useAppSelector } from '../../shared/redux/hooks';
 
 /** Keeps the screen on while any checklist runs: a timer cannot vibrate on a locked phone. */
 export const KeepAwakeLock = () => {
   const { keepAwake } = useServices();
-  const isAnyRunning = useAppSelector(
-    state => selectRunningChecklistIds(state).length > 0,
-  );
+  const isAnyRunning = useAppSelector(selectHasRunningChecklist);
   useEffect(() => {
     if (isAnyRunning) {
       keepAwake.activate();

@@ -12,7 +12,7 @@ import { SearchField } from '../../components/common/SearchField';
 import { SignedOutNotice } from '../../components/phone/SignedOutNotice';
 import type { ScreenProps } from '../../routes/routes';
 import { useWindowLayout } from '../../shared/hooks/useWindowLayout';
-import { selectRunningChecklistIds } from '../../shared/redux/episodes/selectors';
+import { selectHasRunningChecklist } from '../../shared/redux/episodes/selectors';
 import { useAppSelector } from '../../shared/redux/hooks';
 import { layoutStyles } from '../../styles/layout';
 import { spacing } from '../../styles/spacing';
@@ -27,9 +27,7 @@ export const HomeScreen = ({ navigation }: ScreenProps<'Home'>) => {
 
   // The best match and the running checklists are both at the top of the list.
   const listRef = useRef<ScrollView>(null);
-  const hasRunningChecklist = useAppSelector(
-    state => selectRunningChecklistIds(state).length > 0,
-  );
+  const hasRunningChecklist = useAppSelector(selectHasRunningChecklist);
   useFocusEffect(
     useCallback(() => {
       if (query !== '' || hasRunningChecklist) {

@@ -47,6 +47,16 @@ export const isCountedTogether = (
     ? isSameRegimen(a, b)
     : a.medication.doseGroupId === b.medication.doseGroupId;
 
+/** The patient's doses that count toward the limit and interval of `item`. */
+export const listCountedDoses = (
+  records: EpisodeRecord[],
+  checklistId: string,
+  item: MedicationItem,
+): Dose[] =>
+  listPatientDoses(records, checklistId).filter(dose =>
+    isCountedTogether(item, dose.item),
+  );
+
 /** Whether a row of `a` shows a dose of `b`. */
 export const isRelatedMedication = (
   a: MedicationItem,

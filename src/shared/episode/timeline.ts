@@ -6,8 +6,7 @@ import {
   describeMedication,
   getLastDoseWarning,
   getMaximumDoseCount,
-  isCountedTogether,
-  listPatientDoses,
+  listCountedDoses,
 } from './doses';
 import { listItemRecords, sumBloodLoss } from './itemRecords';
 import type { ChecklistRun, Episode, EpisodeRecord } from './model';
@@ -48,9 +47,7 @@ const describeDose = (
   checklistId: string,
   recordsSoFar: EpisodeRecord[],
 ): Description => {
-  const countedDoses = listPatientDoses(recordsSoFar, checklistId).filter(
-    dose => isCountedTogether(item, dose.item),
-  );
+  const countedDoses = listCountedDoses(recordsSoFar, checklistId, item);
   const maximum = getMaximumDoseCount(item);
   const isWithinLimit = maximum !== undefined && countedDoses.length <= maximum;
   return {

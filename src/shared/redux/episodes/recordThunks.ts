@@ -1,10 +1,6 @@
 import uuid from 'react-native-uuid';
 import type { Item } from '../../../content/schema';
-import {
-  getLastDoseWarning,
-  isCountedTogether,
-  listPatientDoses,
-} from '../../episode/doses';
+import { getLastDoseWarning, listCountedDoses } from '../../episode/doses';
 import { listItemRecords } from '../../episode/itemRecords';
 import type { EpisodeRecord, RecordDetails } from '../../episode/model';
 import { hasEnded, isIdle } from '../../episode/patientQuestion';
@@ -81,9 +77,7 @@ export const checkItem =
     }
     const warning = getLastDoseWarning(
       item,
-      listPatientDoses(selectRecords(getState()), checklistId).filter(dose =>
-        isCountedTogether(item, dose.item),
-      ),
+      listCountedDoses(selectRecords(getState()), checklistId, item),
     );
     if (warning) {
       dispatch(

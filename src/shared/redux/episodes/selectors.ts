@@ -27,7 +27,7 @@ export const selectRunStatus = (
   if (!run) {
     return 'idle';
   }
-  return run.endedAt === null ? 'running' : 'ended';
+  return isRunning(run) ? 'running' : 'ended';
 };
 
 export const selectIsPatientQuestionOpen = (state: RootState): boolean =>
@@ -56,3 +56,6 @@ export const selectRunningChecklistIds = createSelector(
     memoizeOptions: { resultEqualityCheck: shallowEqual },
   },
 );
+
+export const selectHasRunningChecklist = (state: RootState): boolean =>
+  selectRunningChecklistIds(state).length > 0;
