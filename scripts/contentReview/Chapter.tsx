@@ -1,5 +1,5 @@
 import { listItems } from '../../src/content';
-import type { Content } from '../../src/content/allContent';
+import { listCareBundles, type Content } from '../../src/content/allContent';
 import type { CareBundle, Checklist } from '../../src/content/schema';
 import { ACCESS_LABELS, formatExactDuration } from './format';
 import { getItemLabel } from './itemLabels';
@@ -9,7 +9,7 @@ import {
   LabTable,
   MedicationTable,
 } from './ItemTables';
-import { countUnverified, listCareBundles, listEntries } from './statistics';
+import { countUnverified, listEntries } from './statistics';
 import { EntryRow, Line, Table } from './Table';
 
 interface Props {

@@ -1,4 +1,5 @@
 import { Fragment, type ReactNode } from 'react';
+import { getSectionItems } from '../../src/content';
 import type { Checklist, DoseGroup, Item } from '../../src/content/schema';
 import { formatDoseLimits } from './format';
 import { getItemLabel, getSourceNumbers } from './itemLabels';
@@ -29,8 +30,8 @@ export const ActionTable = ({ checklist }: Props) => (
             <Line>{stage.criteria}</Line>
           </td>
         </EntryRow>
-        {checklist.sections[0].items
-          .filter(item => item.stageId === stage.id)
+        {getSectionItems(checklist)
+          .action.filter(item => item.stageId === stage.id)
           .map(item => (
             <ItemRow key={item.id} checklist={checklist} item={item}>
               <td>
@@ -56,7 +57,7 @@ export const ActionTable = ({ checklist }: Props) => (
 
 export const ConsiderTable = ({ checklist }: Props) => (
   <Table title="Consider" columns={{ 'No.': 6, Item: 64, Review: 30 }}>
-    {checklist.sections[1].items.map(item => (
+    {getSectionItems(checklist).consider.map(item => (
       <ItemRow key={item.id} checklist={checklist} item={item}>
         <td>
           <Line>{item.text}</Line>
@@ -72,7 +73,7 @@ export const LabTable = ({ checklist }: Props) => (
     title="Labs"
     columns={{ 'No.': 6, Test: 17, 'Values and prompts': 47, Review: 30 }}
   >
-    {checklist.sections[2].items.map(item => (
+    {getSectionItems(checklist).lab.map(item => (
       <ItemRow key={item.id} checklist={checklist} item={item}>
         <td>{item.text}</td>
         <td>
@@ -100,7 +101,7 @@ export const MedicationTable = ({
     title="Medications"
     columns={{ 'No.': 6, 'Drug and purpose': 22, Dose: 42, Review: 30 }}
   >
-    {checklist.sections[3].items.map(item => {
+    {getSectionItems(checklist).medication.map(item => {
       const { medication } = item;
       const group = doseGroups.find(({ id }) => id === medication.doseGroupId);
       return (

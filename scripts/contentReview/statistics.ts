@@ -1,18 +1,10 @@
-import { listItems } from '../../src/content';
-import type { Content } from '../../src/content/allContent';
-import type { CareBundle, Checklist } from '../../src/content/schema';
+import { getSectionItems, listItems } from '../../src/content';
+import { listCareBundles, type Content } from '../../src/content/allContent';
+import type { Checklist } from '../../src/content/schema';
 import type { Entry } from './Table';
 
 export const countUnverified = (entries: Entry[]): number =>
   entries.filter(entry => !entry.isSourceVerified).length;
-
-export const listCareBundles = (
-  checklist: Checklist,
-  content: Content,
-): CareBundle[] =>
-  checklist.careBundleIds.flatMap(bundleId =>
-    content.careBundles.filter(({ id }) => id === bundleId),
-  );
 
 /** Every entry of a checklist's chapter that can carry the unverified mark. */
 export const listEntries = (
@@ -32,10 +24,12 @@ export const groupEntriesByKind = ({
 }: Content): Record<string, Entry[]> => ({
   'Recognition criteria': checklists.flatMap(entry => entry.recognition),
   Stages: checklists.flatMap(entry => entry.stages),
-  'Action items': checklists.flatMap(entry => entry.sections[0].items),
-  'Consider items': checklists.flatMap(entry => entry.sections[1].items),
-  Labs: checklists.flatMap(entry => entry.sections[2].items),
-  Medications: checklists.flatMap(entry => entry.sections[3].items),
+  'Action items': checklists.flatMap(entry => getSectionItems(entry).action),
+  'Consider items': checklists.flatMap(
+    entry => getSectionItems(entry).consider,
+  ),
+  Labs: checklists.flatMap(entry => getSectionItems(entry).lab),
+  Medications: checklists.flatMap(entry => getSectionItems(entry).medication),
   Timers: checklists.flatMap(entry => entry.timers),
   'Bundle elements': careBundles.flatMap(bundle => bundle.elements),
 });

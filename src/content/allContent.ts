@@ -11,3 +11,11 @@ export interface Content {
 
 /** Everything that a content version covers. For tests and scripts, not the app. */
 export const allContent: Content = { checklists, careBundles, doseGroups };
+
+export const listCareBundles = (
+  checklist: Checklist,
+  content: Content,
+): CareBundle[] =>
+  checklist.careBundleIds.flatMap(bundleId =>
+    content.careBundles.filter(({ id }) => id === bundleId),
+  );

@@ -1,3 +1,4 @@
+import { getSectionItems } from '../index';
 import type { LabItem } from '../schema';
 import { createChecklistRule, reportIf } from './violations';
 
@@ -115,7 +116,7 @@ const findOptionProblems = (item: LabItem): string[] => [
 
 const createLabRule = (findProblems: (item: LabItem) => string[]) =>
   createChecklistRule(checklist =>
-    checklist.sections[2].items.flatMap(item =>
+    getSectionItems(checklist).lab.flatMap(item =>
       findProblems(item).map(problem => `${item.id}: ${problem}`),
     ),
   );

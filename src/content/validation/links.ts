@@ -1,5 +1,5 @@
-import type { Content } from '../allContent';
-import { CARDIAC_ARREST_ID, listItems } from '../index';
+import { listCareBundles, type Content } from '../allContent';
+import { CARDIAC_ARREST_ID, getSectionItems, listItems } from '../index';
 import type { CareBundle, Checklist } from '../schema';
 import {
   createChecklistRule,
@@ -13,20 +13,19 @@ const listElements = (
   checklist: Checklist,
   content: Content,
 ): CareBundle['elements'] =>
-  content.careBundles
-    .filter(bundle => checklist.careBundleIds.includes(bundle.id))
-    .flatMap(bundle => bundle.elements);
+  listCareBundles(checklist, content).flatMap(bundle => bundle.elements);
 
 export const findBrokenLinks = createChecklistRule((checklist, content) => {
-  const [actions, , , medications] = checklist.sections;
-  const checkableIds = listIds([...actions.items, ...medications.items]);
+  const { action: actions, medication: medications } =
+    getSectionItems(checklist);
+  const checkableIds = listIds([...actions, ...medications]);
   const targetIdsByField = {
     relatedChecklistIds: listIds(content.checklists),
     careBundleIds: listIds(content.careBundles),
     careBundleElementIds: listIds(listElements(checklist, content)),
     referenceIds: listIds(checklist.references),
     stageId: listIds(checklist.stages),
-    medicationItemIds: listIds(medications.items),
+    medicationItemIds: listIds(medications),
     doseGroupId: listIds(content.doseGroups),
     startItemIds: checkableIds,
     cancelItemIds: checkableIds,
@@ -34,7 +33,7 @@ export const findBrokenLinks = createChecklistRule((checklist, content) => {
   const entries = [
     checklist,
     ...listItems(checklist),
-    ...medications.items.map(({ id, medication }) => ({ id, ...medication })),
+    ...medications.map(({ id, medication }) => ({ id, ...medication })),
     ...checklist.timers,
   ];
   return entries.flatMap(entry => {

@@ -1,4 +1,5 @@
 import type { Content } from '../allContent';
+import { getSectionItems } from '../index';
 import { getRegimenKey } from '../regimen';
 import type { MedicationItem } from '../schema';
 import {
@@ -23,7 +24,7 @@ interface DistinctPurposes {
 
 const listRows = (content: Content): Row[] =>
   content.checklists.flatMap(checklist =>
-    checklist.sections[3].items.map(item => ({
+    getSectionItems(checklist).medication.map(item => ({
       ...item,
       path: getChecklistPath(checklist),
     })),
@@ -33,14 +34,14 @@ const formatConflict = ([first, second]: [Row, Row], problem: string): string =>
   `${second.path}: ${second.id}: ${problem} ${first.id} in ${first.path}`;
 
 export const findUnreferencedMedications = createChecklistRule(checklist =>
-  checklist.sections[3].items
-    .filter(item => !item.referenceIds)
+  getSectionItems(checklist)
+    .medication.filter(item => !item.referenceIds)
     .map(item => `${item.id}: medication has no referenceIds`),
 );
 
 export const findRepeatableLinkedActions = createChecklistRule(checklist =>
-  checklist.sections[0].items
-    .filter(item => item.isRepeatable && item.medicationItemIds)
+  getSectionItems(checklist)
+    .action.filter(item => item.isRepeatable && item.medicationItemIds)
     .map(item => `${item.id}: has both isRepeatable and medicationItemIds`),
 );
 
@@ -113,7 +114,7 @@ export const createSplitRegimenRule =
   (declarations: DistinctPurposes[]): Rule =>
   content => {
     const regimenKeysByChecklist = content.checklists.map(checklist =>
-      checklist.sections[3].items.map(getRegimenKey),
+      getSectionItems(checklist).medication.map(getRegimenKey),
     );
     const regimens = new Map(
       listRows(content).map(row => [getRegimenKey(row), row]),

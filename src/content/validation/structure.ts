@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { listItems } from '../index';
+import { getSectionItems, listItems } from '../index';
 import { careBundleSchema, checklistSchema, doseGroupSchema } from '../schema';
 import {
   createChecklistRule,
@@ -90,7 +90,7 @@ export const createIconRule = (iconNames: string[]): Rule =>
 
 export const findStageViolations = createChecklistRule(checklist => {
   const stageIds = listIds(checklist.stages);
-  const actions = checklist.sections[0].items;
+  const actions = getSectionItems(checklist).action;
   const stageIndexes = actions.map(item => stageIds.indexOf(item.stageId));
   return [
     ...stageIds

@@ -1,4 +1,5 @@
 import type { Content } from '../allContent';
+import { getSectionItems } from '../index';
 import {
   createChecklistRule,
   getCareBundlePath,
@@ -130,10 +131,10 @@ export const findLengthViolations = createChecklistRule(checklist => [
   ...checklist.timers.flatMap(({ id, label }) =>
     checkLength(`${id}: label`, label, 24),
   ),
-  ...checklist.sections[0].items.flatMap(({ id, text }) =>
+  ...getSectionItems(checklist).action.flatMap(({ id, text }) =>
     checkLength(`${id}: text`, text, 70),
   ),
-  ...checklist.sections[3].items.flatMap(({ id, medication }) =>
+  ...getSectionItems(checklist).medication.flatMap(({ id, medication }) =>
     checkLength(`${id}: dose`, medication.dose, 44),
   ),
 ]);

@@ -1,3 +1,4 @@
+import { getSectionItems } from '../index';
 import type { Checklist } from '../schema';
 import { createChecklistRule, listIds, reportIf } from './violations';
 
@@ -7,15 +8,16 @@ const MAXIMUM_ANSWER_ITEM_COUNT = 3;
 const resolveItemIds = (checklist: Checklist, itemIds: string[]): string[] =>
   itemIds.flatMap(
     itemId =>
-      checklist.sections[0].items.find(item => item.id === itemId)
+      getSectionItems(checklist).action.find(item => item.id === itemId)
         ?.medicationItemIds ?? [itemId],
   );
 
 const listRepeatableIds = (checklist: Checklist): string[] => {
-  const [actions, , , medications] = checklist.sections;
+  const { action: actions, medication: medications } =
+    getSectionItems(checklist);
   return listIds([
-    ...actions.items.filter(item => item.isRepeatable),
-    ...medications.items,
+    ...actions.filter(item => item.isRepeatable),
+    ...medications,
   ]);
 };
 
