@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './e2e/support/chromium';
+import { findChromium } from './dev/chromium';
 import { VIEWPORTS } from './e2e/support/viewports';
 
 export default defineConfig({

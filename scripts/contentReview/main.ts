@@ -1,18 +1,13 @@
-import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { chromium, type Page } from '@playwright/test';
 import { getDocumentProxy } from 'unpdf';
+import { findChromium } from '../../dev/chromium';
 import { allContent } from '../../src/content/allContent';
 import versionFile from '../../src/content/version.json';
 import { renderReview, type PageNumbers } from './renderReview';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../build');
-
-/** Undefined makes Playwright use the browser that it installed itself. */
-const findChromiumPath = (): string | undefined =>
-  process.env.PATH?.split(path.delimiter)
-    .map(directory => path.join(directory, 'chromium'))
-    .find(existsSync);
 
 const printPdf = async (page: Page, html: string): Promise<Buffer> => {
   await page.setContent(html);
@@ -38,7 +33,7 @@ const writeOutput = (fileName: string, data: string | Buffer): void => {
 };
 
 const generateReview = async (): Promise<void> => {
-  const browser = await chromium.launch({ executablePath: findChromiumPath() });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage();
     // Chromium lacks CSS target-counter(), so a first pass finds the page numbers.
