@@ -1,4 +1,5 @@
 import { checklists, listItems } from '../../src/content';
+import { MINUTE_MS } from '../../src/shared/utils/time';
 
 let idCount = 0;
 
@@ -7,15 +8,13 @@ const findChecklistId = (itemId: string) =>
     listItems(checklist).some(item => item.id === itemId),
   )!.id;
 
-export const toMs = (minutes: number) => minutes * 60_000;
-
 /** A check of `itemId`, `minutes` after time zero. */
 export const createCheck = (itemId: string, minutes: number) => ({
   id: `record-${++idCount}`,
   kind: 'check' as const,
   checklistId: findChecklistId(itemId),
   itemId,
-  recordedAt: toMs(minutes),
+  recordedAt: minutes * MINUTE_MS,
 });
 
 export const createRun = (checklistId: string, overrides = {}) => ({

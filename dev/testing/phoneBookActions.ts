@@ -14,9 +14,6 @@ export const fillFields = (textByLabel: Record<string, string>) => {
 export const pressRadio = (name: string) =>
   fireEvent.press(screen.getByRole('radio', { name }));
 
-export const queryButton = (name: string | RegExp) =>
-  screen.queryByRole('button', { name });
-
 /** The last button with `name`: a dialog's, where the screen has one of the same name. */
 export const pressDialogButton = async (name: string) => {
   fireEvent.press(screen.getAllByRole('button', { name }).at(-1));

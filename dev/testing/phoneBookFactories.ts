@@ -1,12 +1,12 @@
-export const createValues = (overrides = {}) => ({
-  label: 'Blood Bank',
-  number: '555 0100',
-  extension: null,
-  internalCode: null,
-  category: 'blood_bank' as const,
-  linkedChecklistIds: [],
-  ...overrides,
-});
+import { createEntryValues } from '../seedEntries';
+
+export const createValues = (overrides = {}) =>
+  createEntryValues({
+    label: 'Blood Bank',
+    number: '555 0100',
+    category: 'blood_bank',
+    ...overrides,
+  });
 
 export const createCsvDocument = (lines: string[], header = 'Name,Phone') => {
   const file = new File([[header, ...lines].join('\n')], 'numbers.csv');

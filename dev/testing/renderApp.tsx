@@ -1,12 +1,12 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 import { App } from '../../src/App';
+import { MINUTE_MS } from '../../src/shared/utils/time';
 import { createTestServices, type TestServices } from './testServices';
 
 export const ACCEPT_LABEL =
   'I am a licensed healthcare provider and understand';
 export const START_TIME = new Date('2027-01-11T03:12:00-05:00');
-export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 
 const appStateListeners = new Set<(status: AppStateStatus) => void>();
@@ -40,6 +40,9 @@ export const setAppState = async (status: AppStateStatus) => {
   act(() => [...appStateListeners].forEach(listener => listener(status)));
   await flushUpdates();
 };
+
+export const queryButton = (name: string | RegExp) =>
+  screen.queryByRole('button', { name });
 
 export const pressButton = async (name: string | RegExp) => {
   fireEvent.press(screen.getByRole('button', { name }));

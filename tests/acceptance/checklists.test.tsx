@@ -7,7 +7,6 @@ import {
 } from '../../dev/testing/checklistActions';
 import {
   ACCEPT_LABEL,
-  MINUTE_MS,
   moveClock,
   pressButton,
   renderApp,
@@ -16,6 +15,7 @@ import {
   setConnected,
 } from '../../dev/testing/renderApp';
 import { getChecklist, listItems } from '../../src/content';
+import { MINUTE_MS } from '../../src/shared/utils/time';
 
 test('1. a fresh install shows Home only after the disclaimer is accepted', async () => {
   await renderApp();

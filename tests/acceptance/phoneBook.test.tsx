@@ -6,7 +6,6 @@ import {
   fillFields,
   listEditableLabels,
   pullToRefresh,
-  queryButton,
   renderPhoneBook,
   renderSignedIn,
   signIn,
@@ -14,6 +13,7 @@ import {
 } from '../../dev/testing/phoneBookActions';
 import {
   pressButton,
+  queryButton,
   renderApp,
   setConnected,
 } from '../../dev/testing/renderApp';

@@ -7,12 +7,12 @@ import {
 } from '../../../dev/testing/checklistActions';
 import {
   HOUR_MS,
-  MINUTE_MS,
   moveClock,
   pressButton,
   restartApp,
   setAppState,
 } from '../../../dev/testing/renderApp';
+import { MINUTE_MS } from '../../shared/utils/time';
 
 const SAME_PATIENT = 'Same patient: continue';
 const NEW_PATIENT = 'New patient: start clean';

@@ -9,19 +9,19 @@ import {
   createBackendWith,
   editOnServer,
   pullToRefresh,
-  queryButton,
   renderSignedIn,
   signIn,
   signOut,
 } from '../../../dev/testing/phoneBookActions';
 import {
   advanceTime,
-  MINUTE_MS,
   pressButton,
+  queryButton,
   restartApp,
   setAppState,
   setConnected,
 } from '../../../dev/testing/renderApp';
+import { MINUTE_MS } from '../../shared/utils/time';
 
 const SIGNED_OUT = /^This device was signed out/;
 const READ_ONLY = /read-only\. Last updated today 03:12/;

@@ -9,10 +9,13 @@ import {
   changeOnServer,
   editOnServer,
   fillFields,
-  queryButton,
   renderSignedIn,
 } from '../../../dev/testing/phoneBookActions';
-import { flushUpdates, pressButton } from '../../../dev/testing/renderApp';
+import {
+  flushUpdates,
+  pressButton,
+  queryButton,
+} from '../../../dev/testing/renderApp';
 
 describe('from a checklist', () => {
   let services;

@@ -4,11 +4,8 @@ import {
   pressCheckbox,
   renderChecklist,
 } from '../../../dev/testing/checklistActions';
-import {
-  MINUTE_MS,
-  moveClock,
-  pressButton,
-} from '../../../dev/testing/renderApp';
+import { moveClock, pressButton } from '../../../dev/testing/renderApp';
+import { MINUTE_MS } from '../../shared/utils/time';
 
 const HEMORRHAGE = 'Postpartum Hemorrhage';
 

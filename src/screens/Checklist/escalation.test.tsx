@@ -6,16 +6,14 @@ import {
 } from '../../../dev/testing/checklistActions';
 import {
   advanceTime,
-  MINUTE_MS,
   moveClock,
   pressButton,
+  queryButton,
 } from '../../../dev/testing/renderApp';
+import { MINUTE_MS } from '../../shared/utils/time';
 
 const HEMORRHAGE = 'Postpartum Hemorrhage';
 const ARREST = 'Maternal Cardiac Arrest';
-
-const queryButton = (name: string | RegExp) =>
-  screen.queryByRole('button', { name });
 
 describe('escalation', () => {
   test('one tap opens cardiac arrest and starts its clock', async () => {

@@ -5,11 +5,8 @@ import {
   renderChecklist,
   selectLabValue,
 } from '../../../dev/testing/checklistActions';
-import {
-  MINUTE_MS,
-  moveClock,
-  pressButton,
-} from '../../../dev/testing/renderApp';
+import { moveClock, pressButton } from '../../../dev/testing/renderApp';
+import { MINUTE_MS } from '../../shared/utils/time';
 
 const CRITICAL_VALUE = '100 to 199 mg/dL';
 const NORMAL_VALUE = '300 mg/dL or more';

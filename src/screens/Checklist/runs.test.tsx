@@ -8,12 +8,12 @@ import {
 import {
   flushUpdates,
   HOUR_MS,
-  MINUTE_MS,
   moveClock,
   pressButton,
   restartApp,
   setAppState,
 } from '../../../dev/testing/renderApp';
+import { MINUTE_MS } from '../../shared/utils/time';
 
 const HEMORRHAGE = 'Postpartum Hemorrhage';
 const MASSAGE = 'Massage the fundus';

@@ -4,10 +4,9 @@ import {
   changeOnServer,
   editOnServer,
   pressDialogButton,
-  queryButton,
   renderSignedIn,
 } from '../../../dev/testing/phoneBookActions';
-import { pressButton } from '../../../dev/testing/renderApp';
+import { pressButton, queryButton } from '../../../dev/testing/renderApp';
 
 const openHistory = async () => {
   await pressButton('Edit');

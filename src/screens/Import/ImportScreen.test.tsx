@@ -2,11 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { pressCheckbox } from '../../../dev/testing/checklistActions';
 import {
   editOnServer,
-  queryButton,
   renderSignedIn,
 } from '../../../dev/testing/phoneBookActions';
 import { createCsvDocument } from '../../../dev/testing/phoneBookFactories';
-import { pressButton } from '../../../dev/testing/renderApp';
+import { pressButton, queryButton } from '../../../dev/testing/renderApp';
 
 const LINES = ['Blood Bank,555 0199', 'NICU,555 0160', 'Chaplain,12'];
 

@@ -7,7 +7,6 @@ import {
   fillFields,
   listEditableLabels,
   pullToRefresh,
-  queryButton,
   renderPhoneBook,
   renderSignedIn,
 } from '../../../dev/testing/phoneBookActions';
@@ -15,6 +14,7 @@ import {
   advanceTime,
   flushUpdates,
   pressButton,
+  queryButton,
   restartApp,
 } from '../../../dev/testing/renderApp';
 import * as entryText from './EntryText';

@@ -6,7 +6,6 @@ import {
   fillFields,
   listEditableLabels,
   pressRadio,
-  queryButton,
   renderPhoneBook,
   renderSignedIn,
   signIn,
@@ -14,6 +13,7 @@ import {
 import {
   advanceTime,
   pressButton,
+  queryButton,
   setConnected,
 } from '../../../dev/testing/renderApp';
 import { ApiError } from '../../services/api/apiError';

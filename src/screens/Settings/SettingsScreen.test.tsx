@@ -5,10 +5,9 @@ import {
 } from '../../../dev/testing/checklistActions';
 import {
   addEntry,
-  queryButton,
   renderSignedIn,
 } from '../../../dev/testing/phoneBookActions';
-import { pressButton } from '../../../dev/testing/renderApp';
+import { pressButton, queryButton } from '../../../dev/testing/renderApp';
 import { TEST_INSTITUTION_NAME } from '../../../dev/testLogin';
 import { CONTENT_VERSION } from '../../content';
 

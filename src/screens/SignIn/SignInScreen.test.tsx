@@ -1,11 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import {
-  queryButton,
   renderPhoneBook,
   signIn,
   signOut,
 } from '../../../dev/testing/phoneBookActions';
-import { advanceTime, pressButton } from '../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  pressButton,
+  queryButton,
+} from '../../../dev/testing/renderApp';
 import { TEST_LOGIN } from '../../../dev/testLogin';
 import { ApiError } from '../../services/api/apiError';
 

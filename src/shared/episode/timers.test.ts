@@ -2,8 +2,8 @@ import {
   createCheck,
   createEpisode,
   createRun,
-  toMs,
 } from '../../../dev/testing/episodeFactories';
+import { MINUTE_MS } from '../utils/time';
 import { listActiveTimers, listVisibleTimers } from './timers';
 
 const ARREST = 'maternal-cardiac-arrest';
@@ -17,7 +17,9 @@ const createArrest = (...records) =>
   createEpisode([createRun(ARREST)], records);
 
 test("a timer without start items counts from the run's start", () => {
-  expect(listDueTimes(createArrest(), 'Start delivery')).toEqual([toMs(4)]);
+  expect(listDueTimes(createArrest(), 'Start delivery')).toEqual([
+    4 * MINUTE_MS,
+  ]);
 });
 
 test('a timer with start items waits for one', () => {
@@ -29,7 +31,7 @@ test('each check of a start item restarts the timer', () => {
     createCheck('mca-check-rhythm', 1),
     createCheck('mca-shock', 2),
   );
-  expect(listDueTimes(episode, 'Rhythm check')).toEqual([toMs(4)]);
+  expect(listDueTimes(episode, 'Rhythm check')).toEqual([4 * MINUTE_MS]);
 });
 
 test('a cancel item cancels the timer', () => {
@@ -42,7 +44,7 @@ test('a repeat after the cancel item starts the timer again', () => {
     createCheck('mca-mark-rosc', 5),
     createCheck('mca-med-epinephrine', 9),
   );
-  expect(listDueTimes(episode, 'Epinephrine')).toEqual([toMs(12)]);
+  expect(listDueTimes(episode, 'Epinephrine')).toEqual([12 * MINUTE_MS]);
 });
 
 test('a one-time cancel item counts when the one-time start is checked after it', () => {
@@ -56,8 +58,8 @@ test('a one-time cancel item counts when the one-time start is checked after it'
 test('a dose given before a run started does not start its timers', () => {
   const episode = createEpisode(
     [
-      createRun('severe-hypertension', { endedAt: toMs(5) }),
-      createRun('eclampsia', { startedAt: toMs(90) }),
+      createRun('severe-hypertension', { endedAt: 5 * MINUTE_MS }),
+      createRun('eclampsia', { startedAt: 90 * MINUTE_MS }),
     ],
     [createCheck('htn-med-labetalol-20', 1)],
   );
@@ -89,20 +91,23 @@ test('an escalation does not restart the delivery deadline', () => {
   const episode = createEpisode(
     [
       createRun('amniotic-fluid-embolism'),
-      createRun(ARREST, { startedAt: toMs(2) }),
+      createRun(ARREST, { startedAt: 2 * MINUTE_MS }),
     ],
     [createCheck('afe-start-cpr', 0)],
   );
-  expect(listDueTimes(episode, 'Start delivery')).toEqual([toMs(4), toMs(4)]);
+  expect(listDueTimes(episode, 'Start delivery')).toEqual([
+    4 * MINUTE_MS,
+    4 * MINUTE_MS,
+  ]);
 });
 
 test('a dose from hours before a run does not answer its deadline', () => {
   const episode = createEpisode(
     [
       createRun('eclampsia'),
-      createRun('severe-hypertension', { startedAt: toMs(300) }),
+      createRun('severe-hypertension', { startedAt: 300 * MINUTE_MS }),
     ],
     [createCheck('ecl-med-labetalol-20', 1)],
   );
-  expect(listDueTimes(episode, 'Treat pressure')).toEqual([toMs(330)]);
+  expect(listDueTimes(episode, 'Treat pressure')).toEqual([330 * MINUTE_MS]);
 });

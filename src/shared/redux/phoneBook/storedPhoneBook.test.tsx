@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import {
   addEntry,
   createBackendWith,
-  queryButton,
   renderSignedIn,
   signIn,
   signOut,
@@ -10,6 +9,7 @@ import {
 import {
   advanceTime,
   pressButton,
+  queryButton,
   renderHome,
   restartApp,
   setConnected,
