@@ -11,9 +11,9 @@ import type { ActionItem, ConsiderItem } from '../../../content/schema';
 import {
   checkFirstTime,
   checkItem,
-  removeRecord,
   toggleItem,
-} from '../../../shared/redux/episodes/recordThunks';
+} from '../../../shared/redux/episodes/checkThunks';
+import { removeRecord } from '../../../shared/redux/episodes/recordThunks';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { keepUnitsAttached } from '../../../shared/utils/text';
 import { formatClockTime } from '../../../shared/utils/time';

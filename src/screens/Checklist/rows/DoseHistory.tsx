@@ -13,10 +13,8 @@ import {
   type Dose,
 } from '../../../shared/episode/doses';
 import { useClockValue } from '../../../shared/hooks/useClockValue';
-import {
-  checkItem,
-  removeRecord,
-} from '../../../shared/redux/episodes/recordThunks';
+import { checkItem } from '../../../shared/redux/episodes/checkThunks';
+import { removeRecord } from '../../../shared/redux/episodes/recordThunks';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { formatClockTime } from '../../../shared/utils/time';
 import { spacing } from '../../../styles/spacing';

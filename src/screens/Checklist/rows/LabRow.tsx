@@ -10,10 +10,10 @@ import { Notice } from '../../../components/common/Notice';
 import { Touchable } from '../../../components/common/Touchable';
 import type { LabItem } from '../../../content/schema';
 import { useEpisodeOverlay } from '../../../shared/hooks/useEpisodeOverlay';
+import { toggleItem } from '../../../shared/redux/episodes/checkThunks';
 import {
   addRecord,
   removeRecord,
-  toggleItem,
 } from '../../../shared/redux/episodes/recordThunks';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { formatClockTime } from '../../../shared/utils/time';

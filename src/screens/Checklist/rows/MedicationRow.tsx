@@ -13,7 +13,7 @@ import {
   listDoses,
   listPatientDoses,
 } from '../../../shared/episode/doses';
-import { checkFirstTime } from '../../../shared/redux/episodes/recordThunks';
+import { checkFirstTime } from '../../../shared/redux/episodes/checkThunks';
 import { selectRecords } from '../../../shared/redux/episodes/selectors';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { keepUnitsAttached, NO_BREAK_SPACE } from '../../../shared/utils/text';

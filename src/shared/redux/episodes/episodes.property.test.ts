@@ -10,12 +10,12 @@ import { getElapsedMs, getEpisodeElapsedMs } from '../../episode/runs';
 import { buildTimeline, getMaximumShiftMinutes } from '../../episode/timeline';
 import { selectToast, toastDismissed } from '../overlaysSlice';
 import { createAppStore } from '../store';
+import { checkItem } from './checkThunks';
 import { samePatientConfirmed } from './episodesSlice';
 import { resumeEpisode, startNewEpisode } from './patientThunks';
 import {
   addBloodLoss,
   addRecord,
-  checkItem,
   moveTimeEarlier,
   recordCall,
   removeRecord,

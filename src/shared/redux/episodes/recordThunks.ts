@@ -1,8 +1,5 @@
 import uuid from 'react-native-uuid';
-import type { Item } from '../../../content/schema';
-import { getLastDoseWarning, listCountedDoses } from '../../episode/doses';
-import { listItemRecords } from '../../episode/itemRecords';
-import type { EpisodeRecord, RecordDetails } from '../../episode/model';
+import type { RecordDetails } from '../../episode/model';
 import { hasEnded, isIdle } from '../../episode/patientQuestion';
 import { getLastChangedRun, isRunning } from '../../episode/runs';
 import type { TimelineEntry } from '../../episode/timeline';
@@ -14,14 +11,6 @@ import { recordAdded, recordRemoved, timeChanged } from './episodesSlice';
 import { verifyPatient } from './patientThunks';
 import { createRunStartedAction } from './runThunks';
 import { selectActiveEpisode, selectRecords, selectRun } from './selectors';
-
-const REPEAT_WINDOW_MS = 2000;
-
-const wasJustRecorded = ({ recordedAt }: EpisodeRecord): boolean =>
-  Math.abs(Date.now() - recordedAt) < REPEAT_WINDOW_MS;
-
-const selectLastRecord = (state: RootState, checklistId: string, item: Item) =>
-  listItemRecords(selectRecords(state), checklistId, item).at(-1);
 
 /** True when the pending Undo would put back a record of the item that is being recorded anew. */
 const wouldUndoDuplicate = (
@@ -60,36 +49,6 @@ export const addRecord =
     return record.id;
   };
 
-/** Records a check or a dose, once per double tap. An early or over-limit dose is recorded with a warning. */
-export const checkItem =
-  (checklistId: string, item: Item): AppThunk =>
-  (dispatch, getState) => {
-    const now = Date.now();
-    const lastRecord = selectLastRecord(getState(), checklistId, item);
-    if (lastRecord && wasJustRecorded(lastRecord)) {
-      return;
-    }
-    const recordId = dispatch(
-      addRecord(checklistId, { kind: 'check', itemId: item.id }),
-    );
-    if (recordId === null || !('medication' in item)) {
-      return;
-    }
-    const warning = getLastDoseWarning(
-      item,
-      listCountedDoses(selectRecords(getState()), checklistId, item),
-    );
-    if (warning) {
-      dispatch(
-        toastShown({
-          message: `${item.medication.drug} recorded. ${warning}`,
-          isWarning: true,
-          undoAction: recordRemoved({ recordId, now }),
-        }),
-      );
-    }
-  };
-
 /** Shows `message` with an Undo that puts the record back with its original time. */
 export const removeRecord =
   (recordId: string, message: string): AppThunk =>
@@ -104,34 +63,6 @@ export const removeRecord =
         toastShown({
           message,
           undoAction: recordAdded({ record, index, now }),
-        }),
-      );
-    }
-  };
-
-/** A tap on an item that is done once: checks it, or unchecks it with Undo. */
-export const toggleItem =
-  (checklistId: string, item: Item): AppThunk =>
-  (dispatch, getState) => {
-    const record = selectLastRecord(getState(), checklistId, item);
-    dispatch(
-      record
-        ? removeRecord(record.id, `Unchecked: ${item.text}`)
-        : checkItem(checklistId, item),
-    );
-  };
-
-/** A tap on an item that repeats. Only the row's own buttons add another record or remove one. */
-export const checkFirstTime =
-  (checklistId: string, item: Item): AppThunk =>
-  (dispatch, getState) => {
-    const record = selectLastRecord(getState(), checklistId, item);
-    if (!record) {
-      dispatch(checkItem(checklistId, item));
-    } else if (dispatch(verifyPatient('change')) && !wasJustRecorded(record)) {
-      dispatch(
-        toastShown({
-          message: `Last recorded at ${formatClockTime(record.recordedAt)}. To add another, tap “${'medication' in item ? 'Given' : 'Done'} again”.`,
         }),
       );
     }
