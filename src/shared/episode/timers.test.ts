@@ -4,7 +4,8 @@ import {
   createRun,
 } from '../../../dev/testing/episodeFactories';
 import { MINUTE_MS } from '../utils/time';
-import { listActiveTimers, listVisibleTimers } from './timers';
+import { listVisibleTimers } from './timerDisplay';
+import { listActiveTimers } from './timers';
 
 const ARREST = 'maternal-cardiac-arrest';
 

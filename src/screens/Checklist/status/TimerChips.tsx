@@ -1,8 +1,8 @@
 import {
   countDueTimers,
   listVisibleTimers,
-  type ActiveTimer,
-} from '../../../shared/episode/timers';
+} from '../../../shared/episode/timerDisplay';
+import type { ActiveTimer } from '../../../shared/episode/timers';
 import { useClockValue } from '../../../shared/hooks/useClockValue';
 import { useEpisodeOverlay } from '../../../shared/hooks/useEpisodeOverlay';
 import { useIsNarrowWindow } from '../../../shared/hooks/useWindowLayout';
