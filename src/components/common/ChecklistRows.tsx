@@ -1,11 +1,7 @@
 import type { Checklist } from '../../content/schema';
 import { Card } from './Card';
-import type { IconName } from './Icon';
+import { getChecklistIcon } from './checklistIcon';
 import { ListRow } from './ListRow';
-
-/** The content tests check every `icon` against the glyph map. */
-export const getChecklistIcon = (checklist: Checklist): IconName =>
-  checklist.icon as IconName;
 
 interface Props {
   checklists: Checklist[];

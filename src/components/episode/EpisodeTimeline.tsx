@@ -6,16 +6,13 @@ import type { Episode } from '../../shared/episode/model';
 import { getEpisodeElapsedMs } from '../../shared/episode/runs';
 import {
   buildTimeline,
-  formatTimelineText,
   type TimelineEntry,
 } from '../../shared/episode/timeline';
 import { useClockValue } from '../../shared/hooks/useClockValue';
-import { useCopyText } from '../../shared/hooks/useCopyText';
 import { useDeferredRowLimit } from '../../shared/hooks/useDeferredRowLimit';
 import { formatVolume } from '../../shared/utils/text';
 import { formatDuration } from '../../shared/utils/time';
 import { spacing } from '../../styles/spacing';
-import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon, type IconName } from '../common/Icon';
@@ -66,32 +63,6 @@ export const EpisodeTimeline = ({ episode, onSelectEntry }: Props) => {
         {'\n'}This is not the medical record.
       </AppText>
     </>
-  );
-};
-
-interface CopyProps {
-  episode: Episode;
-  /** Called on each press, before anything is copied. */
-  canCopy?: () => boolean;
-}
-
-export const CopyTimelineButton = ({
-  episode,
-  canCopy = () => true,
-}: CopyProps) => {
-  const copyText = useCopyText();
-  const copy = () => {
-    if (canCopy()) {
-      copyText(formatTimelineText(buildTimeline(episode)), 'Timeline copied');
-    }
-  };
-  return (
-    <AppButton
-      label="Copy timeline"
-      icon="content-copy"
-      isLarge
-      onPress={copy}
-    />
   );
 };
 

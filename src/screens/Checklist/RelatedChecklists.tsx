@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
-import { getChecklistIcon } from '../../components/common/ChecklistRows';
+import { getChecklistIcon } from '../../components/common/checklistIcon';
 import { GroupLabel } from '../../components/common/GroupLabel';
 import { Icon } from '../../components/common/Icon';
 import { Touchable } from '../../components/common/Touchable';

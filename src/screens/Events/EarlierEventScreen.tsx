@@ -5,10 +5,8 @@ import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ScrollContent } from '../../components/common/ScrollContent';
-import {
-  CopyTimelineButton,
-  EpisodeTimeline,
-} from '../../components/episode/EpisodeTimeline';
+import { CopyTimelineButton } from '../../components/episode/CopyTimelineButton';
+import { EpisodeTimeline } from '../../components/episode/EpisodeTimeline';
 import type { ScreenProps } from '../../routes/routes';
 import type { Episode } from '../../shared/episode/model';
 import { getEpisodeStart, getLastChangedRun } from '../../shared/episode/runs';

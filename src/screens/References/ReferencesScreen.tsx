@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
-import { getChecklistIcon } from '../../components/common/ChecklistRows';
+import { getChecklistIcon } from '../../components/common/checklistIcon';
 import { GroupLabel } from '../../components/common/GroupLabel';
 import { IconButton } from '../../components/common/IconButton';
 import { ListRow } from '../../components/common/ListRow';

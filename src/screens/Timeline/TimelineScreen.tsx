@@ -4,10 +4,8 @@ import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { UnconfirmedPatientBanner } from '../../components/episode/ContinuationBanner';
-import {
-  CopyTimelineButton,
-  EpisodeTimeline,
-} from '../../components/episode/EpisodeTimeline';
+import { CopyTimelineButton } from '../../components/episode/CopyTimelineButton';
+import { EpisodeTimeline } from '../../components/episode/EpisodeTimeline';
 import { PatientGate } from '../../components/episode/PatientGate';
 import type { TimelineEntry } from '../../shared/episode/timeline';
 import { useEpisodeOverlay } from '../../shared/hooks/useEpisodeOverlay';

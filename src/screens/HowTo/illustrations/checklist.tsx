@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { CheckboxMark } from '../../../components/common/CheckboxMark';
-import { getChecklistIcon } from '../../../components/common/ChecklistRows';
+import { getChecklistIcon } from '../../../components/common/checklistIcon';
 import { Icon } from '../../../components/common/Icon';
 import { ListRow } from '../../../components/common/ListRow';
 import { Notice } from '../../../components/common/Notice';

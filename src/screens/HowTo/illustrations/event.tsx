@@ -1,6 +1,6 @@
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
-import { getChecklistIcon } from '../../../components/common/ChecklistRows';
+import { getChecklistIcon } from '../../../components/common/checklistIcon';
 import { ListRow } from '../../../components/common/ListRow';
 import { TimelineRow } from '../../../components/episode/TimelineRow';
 import { getChecklist } from '../../../content';
