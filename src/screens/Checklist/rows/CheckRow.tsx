@@ -1,5 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { rowStyles } from '../../../components/checklist/rowStyles';
+import { TimeChip } from '../../../components/checklist/TimeChip';
 import { AppButton } from '../../../components/common/AppButton';
 import { AppText } from '../../../components/common/AppText';
 import { Caution } from '../../../components/common/Caution';
@@ -19,8 +21,6 @@ import { keepUnitsAttached } from '../../../shared/utils/text';
 import { formatClockTime } from '../../../shared/utils/time';
 import { layoutStyles } from '../../../styles/layout';
 import { RepeatSummary } from './RepeatSummary';
-import { rowStyles } from './rowStyles';
-import { TimeChip } from './TimeChip';
 import { useItemRecords, type RowProps } from './useItemRecords';
 
 interface Props extends RowProps<ActionItem | ConsiderItem> {

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { rowStyles } from '../../../components/checklist/rowStyles';
 import { AppButton } from '../../../components/common/AppButton';
 import { Notice } from '../../../components/common/Notice';
 import { getChecklist } from '../../../content';
@@ -19,7 +20,6 @@ import { useAppDispatch } from '../../../shared/redux/hooks';
 import { formatClockTime } from '../../../shared/utils/time';
 import { spacing } from '../../../styles/spacing';
 import { RepeatSummary } from './RepeatSummary';
-import { rowStyles } from './rowStyles';
 import type { RowProps } from './useItemRecords';
 
 interface Props extends RowProps<MedicationItem> {

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { rowStyles } from '../../../components/checklist/rowStyles';
 import { AppText } from '../../../components/common/AppText';
 import { CheckboxMark } from '../../../components/common/CheckboxMark';
 import {
@@ -19,7 +20,6 @@ import { useAppDispatch } from '../../../shared/redux/hooks';
 import { formatClockTime } from '../../../shared/utils/time';
 import { layoutStyles } from '../../../styles/layout';
 import { spacing } from '../../../styles/spacing';
-import { rowStyles } from './rowStyles';
 import { useItemRecords, type RowProps } from './useItemRecords';
 
 export const LabRow = memo(({ checklistId, item }: RowProps<LabItem>) => {

@@ -1,6 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
+import { rowStyles } from '../../../components/checklist/rowStyles';
+import { TimeChip } from '../../../components/checklist/TimeChip';
 import { AppText } from '../../../components/common/AppText';
 import { Caution } from '../../../components/common/Caution';
 import { CheckboxMark } from '../../../components/common/CheckboxMark';
@@ -20,8 +22,6 @@ import { keepUnitsAttached, NO_BREAK_SPACE } from '../../../shared/utils/text';
 import { formatClockTime } from '../../../shared/utils/time';
 import { layoutStyles } from '../../../styles/layout';
 import { DoseHistory } from './DoseHistory';
-import { rowStyles } from './rowStyles';
-import { TimeChip } from './TimeChip';
 import type { RowProps } from './useItemRecords';
 
 export const MedicationRow = memo(

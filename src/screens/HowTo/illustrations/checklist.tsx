@@ -1,4 +1,6 @@
 import { View } from 'react-native';
+import { rowStyles } from '../../../components/checklist/rowStyles';
+import { TimeChip } from '../../../components/checklist/TimeChip';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { CheckboxMark } from '../../../components/common/CheckboxMark';
@@ -10,8 +12,6 @@ import { getChecklist } from '../../../content';
 import { describeDoseCount } from '../../../shared/episode/doses';
 import { keepUnitsAttached } from '../../../shared/utils/text';
 import { layoutStyles } from '../../../styles/layout';
-import { rowStyles } from '../../Checklist/rows/rowStyles';
-import { TimeChip } from '../../Checklist/rows/TimeChip';
 import { ControlRow, Panel, SampleControl } from './parts';
 import {
   getSampleItem,

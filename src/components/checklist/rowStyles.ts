@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { sizes, spacing } from '../../../styles/spacing';
+import { sizes, spacing } from '../../styles/spacing';
 
 export const rowStyles = StyleSheet.create({
   target: {

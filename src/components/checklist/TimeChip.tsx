@@ -1,7 +1,7 @@
-import { AppText } from '../../../components/common/AppText';
-import { formatClockTime } from '../../../shared/utils/time';
-import { spacing } from '../../../styles/spacing';
-import { createThemedStyles } from '../../../styles/theme';
+import { AppText } from '../common/AppText';
+import { formatClockTime } from '../../shared/utils/time';
+import { spacing } from '../../styles/spacing';
+import { createThemedStyles } from '../../styles/theme';
 
 /** Without a `time` it is invisible and keeps its width, so that a check rewraps no text. */
 export const TimeChip = ({ time }: { time: number | undefined }) => {
