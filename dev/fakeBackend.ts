@@ -46,7 +46,7 @@ export const createFakeBackend = (institutionName = TEST_INSTITUTION_NAME) => {
     }
   };
 
-  const authorize = async (token: string): Promise<void> => {
+  const verifyToken = async (token: string): Promise<void> => {
     await applyFault();
     if (!tokens.has(token)) {
       throw new ApiError({ kind: 'unauthorized' });
@@ -78,12 +78,12 @@ export const createFakeBackend = (institutionName = TEST_INSTITUTION_NAME) => {
       return { token, institution };
     },
     async signOut(token) {
-      await authorize(token);
+      await verifyToken(token);
       tokens.delete(token);
       notifyListeners();
     },
     async listEntries(token) {
-      await authorize(token);
+      await verifyToken(token);
       return {
         // Copies, as a parsed response has.
         entries: phoneBook.entries.map(entry => ({ ...entry })),
@@ -91,7 +91,7 @@ export const createFakeBackend = (institutionName = TEST_INSTITUTION_NAME) => {
       };
     },
     async createEntry(token, entry) {
-      await authorize(token);
+      await verifyToken(token);
       const storedEntry = phoneBook.findEntry(entry.id);
       if (storedEntry && !hasSameValues(storedEntry, entry)) {
         throw new ApiError({ kind: 'conflict', storedEntry });
@@ -99,7 +99,7 @@ export const createFakeBackend = (institutionName = TEST_INSTITUTION_NAME) => {
       return storedEntry ?? phoneBook.writeEntry(entry.id, entry);
     },
     async updateEntry(token, entryId, update) {
-      await authorize(token);
+      await verifyToken(token);
       const storedEntry = phoneBook.getEntry(entryId);
       if (fault === 'conflict' || storedEntry.updatedAt !== update.updatedAt) {
         throw new ApiError({ kind: 'conflict', storedEntry });
@@ -107,15 +107,15 @@ export const createFakeBackend = (institutionName = TEST_INSTITUTION_NAME) => {
       return phoneBook.writeEntry(entryId, update);
     },
     async deleteEntry(token, entryId) {
-      await authorize(token);
+      await verifyToken(token);
       phoneBook.deleteEntry(entryId);
     },
     async reorderEntries(token, entryIds) {
-      await authorize(token);
+      await verifyToken(token);
       phoneBook.reorderEntries(entryIds);
     },
     async listHistory(token, cursor) {
-      await authorize(token);
+      await verifyToken(token);
       const changes = phoneBook.changes
         .filter(({ id }) => cursor === null || id < cursor)
         .slice(0, HISTORY_PAGE_SIZE);
@@ -123,18 +123,18 @@ export const createFakeBackend = (institutionName = TEST_INSTITUTION_NAME) => {
       return { changes, nextCursor: oldestId > 1 ? oldestId : null };
     },
     async restoreChange(token, changeId) {
-      await authorize(token);
+      await verifyToken(token);
       return phoneBook.restoreChange(changeId);
     },
     async previewImport(token, file) {
-      await authorize(token);
+      await verifyToken(token);
       const id = uuid.v4();
       const rows = await classifyFile(file, phoneBook.entries);
       imports.set(id, { rows });
       return { id, rows, ignoredColumns: [] };
     },
     async confirmImport(token, importId, replaceRowNumbers) {
-      await authorize(token);
+      await verifyToken(token);
       const storedImport = imports.get(importId);
       if (!storedImport) {
         throw new ApiError({ kind: 'notFound' });

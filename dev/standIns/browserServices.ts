@@ -15,13 +15,13 @@ const storage: KeyValueStorage = {
 
 const network: Network = {
   subscribe(listener) {
-    const notify = (): void => listener(navigator.onLine);
-    notify();
-    window.addEventListener('online', notify);
-    window.addEventListener('offline', notify);
+    const notifyListener = (): void => listener(navigator.onLine);
+    notifyListener();
+    window.addEventListener('online', notifyListener);
+    window.addEventListener('offline', notifyListener);
     return () => {
-      window.removeEventListener('online', notify);
-      window.removeEventListener('offline', notify);
+      window.removeEventListener('online', notifyListener);
+      window.removeEventListener('offline', notifyListener);
     };
   },
 };

@@ -51,7 +51,7 @@ const Banner = ({
 }) => {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const isCrowded = useIsNarrowWindow() && onConfirm !== undefined;
+  const isCompact = useIsNarrowWindow() && onConfirm !== undefined;
   const ownerSheet = useEpisodeOverlay('touch');
   const startedAt = useAppSelector(state => {
     const episode = selectActiveEpisode(state);
@@ -70,7 +70,7 @@ const Banner = ({
         isInBar
         style={styles.message}
       >
-        {`${isCrowded ? 'Event' : 'Continuing the event'} from ${formatClockTime(startedAt)}`}
+        {`${isCompact ? 'Event' : 'Continuing the event'} from ${formatClockTime(startedAt)}`}
       </AppText>
       <View style={styles.links}>
         {onConfirm && <Link label="Same patient" onPress={onConfirm} />}

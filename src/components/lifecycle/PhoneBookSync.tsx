@@ -54,13 +54,13 @@ export const PhoneBookSync = () => {
     if (sessionId === undefined || !isConnected || isInBackground) {
       return;
     }
-    const refresh = () => dispatch(refreshSharedEntries());
+    const refreshEntries = () => dispatch(refreshSharedEntries());
     // Does not wait for the socket, which a hospital network may block.
-    refresh();
-    const intervalId = setInterval(refresh, POLL_INTERVAL_MS);
+    refreshEntries();
+    const intervalId = setInterval(refreshEntries, POLL_INTERVAL_MS);
     const unsubscribe = api.subscribe(
       () => dispatch(readSessionToken(sessionId)),
-      refresh,
+      refreshEntries,
     );
     return () => {
       clearInterval(intervalId);

@@ -1,6 +1,6 @@
 import { getSectionItems } from '../index';
 import type { LabItem } from '../schema';
-import { createChecklistRule, reportIf } from './violations';
+import { createChecklistRule, reportViolationIf } from './violations';
 
 const PENDING_OPTION = 'Pending';
 
@@ -84,15 +84,15 @@ const findRangeProblems = ({ labOptions }: LabItem): string[] => {
     const next = ranges[index + 1];
     const valueCount = next ? countValuesBetween(range, next) : 0;
     return [
-      ...reportIf(
+      ...reportViolationIf(
         isNumericOnly && index === 0 && getSortKey(range) > 0,
         `no option is below '${range.option}'`,
       ),
-      ...reportIf(
+      ...reportViolationIf(
         valueCount !== 0,
         `${valueCount > 0 ? 'gap' : 'overlap'} between '${range.option}' and '${next?.option}'`,
       ),
-      ...reportIf(
+      ...reportViolationIf(
         isNumericOnly && !next && range.upper !== undefined,
         `no option is above '${range.option}'`,
       ),
@@ -101,11 +101,11 @@ const findRangeProblems = ({ labOptions }: LabItem): string[] => {
 };
 
 const findOptionProblems = (item: LabItem): string[] => [
-  ...reportIf(
+  ...reportViolationIf(
     item.labOptions.at(-1) !== PENDING_OPTION,
     `the last of labOptions must be '${PENDING_OPTION}'`,
   ),
-  ...reportIf(
+  ...reportViolationIf(
     new Set(item.labOptions).size < item.labOptions.length,
     'labOptions has a duplicate',
   ),

@@ -5,7 +5,7 @@ import {
   createChecklistRule,
   getCareBundlePath,
   listIds,
-  reportIf,
+  reportViolationIf,
   type Rule,
 } from './violations';
 
@@ -73,7 +73,7 @@ export const findUncoveredElements = createChecklistRule(
 /** References lists the routine and unit elements of a checklist's bundles only. */
 export const findUnusedCareBundles: Rule = content =>
   content.careBundles.flatMap(bundle =>
-    reportIf(
+    reportViolationIf(
       !content.checklists.some(({ careBundleIds }) =>
         careBundleIds.includes(bundle.id),
       ),

@@ -7,7 +7,7 @@ import {
   DOSE_GROUPS_PATH,
   getChecklistPath,
   listPairs,
-  reportIf,
+  reportViolationIf,
   type Rule,
 } from './violations';
 
@@ -48,11 +48,11 @@ export const findRepeatableLinkedActions = createChecklistRule(checklist =>
 export const findDoseGroupViolations: Rule = content => {
   const usedIds = listRows(content).map(row => row.medication.doseGroupId);
   return content.doseGroups.flatMap(group => [
-    ...reportIf(
+    ...reportViolationIf(
       !usedIds.includes(group.id),
       `${DOSE_GROUPS_PATH}: ${group.id}: no medication uses this group`,
     ),
-    ...reportIf(
+    ...reportViolationIf(
       !group.minimumIntervalSeconds && !group.maximumDoseCount,
       `${DOSE_GROUPS_PATH}: ${group.id}: has neither an interval nor a dose count`,
     ),
@@ -75,11 +75,11 @@ export const findRegimenConflicts: Rule = content =>
       const [first, second] = pair;
       const fields = listDifferingFields(first.medication, second.medication);
       return [
-        ...reportIf(
+        ...reportViolationIf(
           first.path === second.path,
           formatConflict(pair, 'repeats the drugId, text and route of'),
         ),
-        ...reportIf(
+        ...reportViolationIf(
           fields.length > 0,
           formatConflict(pair, `differs in ${fields.join(', ')} from`),
         ),

@@ -7,7 +7,7 @@ import {
   getCareBundlePath,
   getChecklistPath,
   listIds,
-  reportIf,
+  reportViolationIf,
   type Rule,
 } from './violations';
 
@@ -39,7 +39,7 @@ const findDuplicates = (entries: { path: string; id: string }[]): string[] => {
   return entries.flatMap(({ path, id }) => {
     const previousPath = pathsById.get(id);
     pathsById.set(id, path);
-    return reportIf(
+    return reportViolationIf(
       previousPath !== undefined,
       `${path}: ${id}: id is already used in ${previousPath}`,
     );
@@ -82,7 +82,10 @@ export const createRegistrationRule =
 
 export const createIconRule = (iconNames: string[]): Rule =>
   createChecklistRule(({ id, icon }, content) => [
-    ...reportIf(!iconNames.includes(icon), `icon: '${icon}' does not exist`),
+    ...reportViolationIf(
+      !iconNames.includes(icon),
+      `icon: '${icon}' does not exist`,
+    ),
     ...content.checklists
       .filter(other => other.id < id && other.icon === icon)
       .map(other => `icon: '${icon}' is also used by ${other.id}`),

@@ -4,7 +4,7 @@ import {
   createChecklistRule,
   getCareBundlePath,
   getChecklistPath,
-  reportIf,
+  reportViolationIf,
   type Rule,
 } from './violations';
 
@@ -120,7 +120,10 @@ const checkLength = (
   { length }: string | unknown[],
   maximum: number,
 ): string[] =>
-  reportIf(length > maximum, `${name} has length ${length}, over ${maximum}`);
+  reportViolationIf(
+    length > maximum,
+    `${name} has length ${length}, over ${maximum}`,
+  );
 
 /** The app never truncates clinical text, so these limits keep its screens readable. */
 export const findLengthViolations = createChecklistRule(checklist => [

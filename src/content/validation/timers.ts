@@ -1,6 +1,6 @@
 import { getSectionItems } from '../index';
 import type { Checklist } from '../schema';
-import { createChecklistRule, listIds, reportIf } from './violations';
+import { createChecklistRule, listIds, reportViolationIf } from './violations';
 
 const MAXIMUM_ANSWER_ITEM_COUNT = 3;
 
@@ -28,7 +28,7 @@ export const findTimerViolations = createChecklistRule(checklist => {
     const startIds = resolveItemIds(checklist, timer.startItemIds);
     const cancelIds = resolveItemIds(checklist, timer.cancelItemIds);
     return [
-      ...reportIf(
+      ...reportViolationIf(
         cancelIds.length === 0 &&
           !startIds.some(id => repeatableIds.includes(id)),
         `${timer.id}: no cancel item and no repeatable start item`,
@@ -56,7 +56,7 @@ export const findTimerAnswerViolations = createChecklistRule(checklist =>
           id =>
             `${timer.id}: answer item '${id}' neither restarts nor cancels the timer`,
         ),
-      ...reportIf(
+      ...reportViolationIf(
         timer.answerItemIds.length > MAXIMUM_ANSWER_ITEM_COUNT,
         `${timer.id}: more than ${MAXIMUM_ANSWER_ITEM_COUNT} answerItemIds`,
       ),

@@ -24,8 +24,10 @@ export const createChecklistRule =
       ),
     );
 
-export const reportIf = (isViolated: boolean, message: string): string[] =>
-  isViolated ? [message] : [];
+export const reportViolationIf = (
+  isViolated: boolean,
+  message: string,
+): string[] => (isViolated ? [message] : []);
 
 export const listIds = (entries: { id: string }[]): string[] =>
   entries.map(entry => entry.id);

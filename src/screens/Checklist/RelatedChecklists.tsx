@@ -14,7 +14,7 @@ import { useEscalation } from './useEscalation';
 export const RelatedChecklists = memo(
   ({ checklist }: { checklist: Checklist }) => {
     const colors = useColors();
-    const escalate = useEscalation();
+    const escalateToChecklist = useEscalation();
     const relatedIds = offersArrest(checklist)
       ? [CARDIAC_ARREST_ID, ...checklist.relatedChecklistIds]
       : checklist.relatedChecklistIds;
@@ -37,7 +37,7 @@ export const RelatedChecklists = memo(
                 key={related.id}
                 ignoresDoubleTap
                 aria-label={`Open ${related.title}`}
-                onPress={() => escalate(related.id)}
+                onPress={() => escalateToChecklist(related.id)}
                 style={[styles.link, { backgroundColor }]}
               >
                 <Icon name={getChecklistIcon(related)} color={color} />

@@ -23,7 +23,7 @@ export const RunControls = ({ checklist }: { checklist: Checklist }) => {
   const styles = useStyles();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const escalate = useEscalation();
+  const escalateToChecklist = useEscalation();
   const status = useAppSelector(state => selectRunStatus(state, checklist.id));
 
   const openTimeline = () => {
@@ -72,7 +72,7 @@ export const RunControls = ({ checklist }: { checklist: Checklist }) => {
           label="Arrest"
           icon="heart-pulse"
           isCritical
-          onPress={() => escalate(CARDIAC_ARREST_ID)}
+          onPress={() => escalateToChecklist(CARDIAC_ARREST_ID)}
         />
       )}
     </View>

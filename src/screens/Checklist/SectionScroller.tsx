@@ -13,7 +13,7 @@ import { spacing } from '../../styles/spacing';
 import { SectionTabs } from './SectionTabs';
 
 /** A section counts as current once its top is this close to the top of the list. */
-const SECTION_LEAD = 48;
+const SECTION_OFFSET_THRESHOLD = 48;
 
 export interface SectionContent {
   kind: SectionKind;
@@ -69,7 +69,7 @@ export const SectionScroller = ({
 
   const followScroll = (scrollOffset: number) => {
     const passedSections = sections.filter(
-      (_, index) => getOffset(index) <= scrollOffset + SECTION_LEAD,
+      (_, index) => getOffset(index) <= scrollOffset + SECTION_OFFSET_THRESHOLD,
     );
     setCurrentIndex(Math.max(0, passedSections.length - 1));
   };

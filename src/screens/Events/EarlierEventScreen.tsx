@@ -40,7 +40,7 @@ export const EarlierEventScreen = ({
     );
   }
 
-  const resume = ({ id, runs }: Episode) => {
+  const resumeEvent = ({ id, runs }: Episode) => {
     const { checklistId } = getLastChangedRun(runs);
     navigation.reset({
       index: 1,
@@ -68,7 +68,7 @@ export const EarlierEventScreen = ({
             label="Resume this event"
             variant="text"
             color="warning"
-            onPress={() => resume(episode)}
+            onPress={() => resumeEvent(episode)}
           />
         </Notice>
         <EpisodeTimeline episode={episode} />

@@ -22,7 +22,7 @@ export const openChangeSocket = (
 
   const scheduleReconnect = (): void => {
     if (!isClosed) {
-      timeoutId = setTimeout(connect, getReconnectDelayMs(failureCount));
+      timeoutId = setTimeout(connectSocket, getReconnectDelayMs(failureCount));
       failureCount += 1;
     }
   };
@@ -46,11 +46,11 @@ export const openChangeSocket = (
     };
   };
 
-  const connect = (): void => {
+  const connectSocket = (): void => {
     readToken().then(openSocket).catch(scheduleReconnect);
   };
 
-  connect();
+  connectSocket();
   return () => {
     isClosed = true;
     clearTimeout(timeoutId);

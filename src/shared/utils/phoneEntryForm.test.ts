@@ -10,12 +10,13 @@ const ERRORS_BY_CODE = {
   invalid_extension: { extension: NUMBER_ERRORS.invalidExtension },
 };
 
-const parseWith = overrides => parseForm(createForm(createValues(overrides)));
+const parseOverriddenForm = overrides =>
+  parseForm(createForm(createValues(overrides)));
 
 test.each(common.filter(({ dialString }) => dialString))(
   'dials $input as $dialString',
   ({ input, extension, dialString }) => {
-    const { values } = parseWith({ number: input, extension });
+    const { values } = parseOverriddenForm({ number: input, extension });
     expect(buildDialString(values)).toBe(dialString);
   },
 );
@@ -23,18 +24,22 @@ test.each(common.filter(({ dialString }) => dialString))(
 test.each(common.filter(({ errorCode }) => errorCode))(
   'rejects $input with $errorCode',
   ({ input, extension, errorCode }) => {
-    const { errors } = parseWith({ number: input, extension });
+    const { errors } = parseOverriddenForm({ number: input, extension });
     expect(errors).toEqual(ERRORS_BY_CODE[errorCode]);
   },
 );
 
 test('keeps the spacing of a cleaned number', () => {
   const number = '\u202a+1\u00a0(202)\u00a0555\u20110100\u202c';
-  expect(parseWith({ number }).values.number).toBe('+1 (202) 555-0100');
+  expect(parseOverriddenForm({ number }).values.number).toBe(
+    '+1 (202) 555-0100',
+  );
 });
 
 test('allows an empty number with a house phone code', () => {
-  expect(parseWith({ number: ' ', internalCode: '*99' }).values).toMatchObject({
+  expect(
+    parseOverriddenForm({ number: ' ', internalCode: '*99' }).values,
+  ).toMatchObject({
     number: '',
     internalCode: '*99',
   });
@@ -48,15 +53,15 @@ test.each([
   ['label', { label: ' \u200b' }],
   ['label', { label: 'x'.repeat(41) }],
 ])('reports an error for %s in %j', (field, overrides) => {
-  expect(Object.keys(parseWith(overrides).errors)).toEqual([field]);
+  expect(Object.keys(parseOverriddenForm(overrides).errors)).toEqual([field]);
 });
 
 test('counts the label in code points', () => {
-  expect(parseWith({ label: '🩸'.repeat(40) }).errors).toEqual({});
+  expect(parseOverriddenForm({ label: '🩸'.repeat(40) }).errors).toEqual({});
 });
 
 test('replaces a pasted line break in the label', () => {
-  expect(parseWith({ label: 'Blood\r\nBank\n' }).values.label).toBe(
+  expect(parseOverriddenForm({ label: 'Blood\r\nBank\n' }).values.label).toBe(
     'Blood Bank',
   );
 });
@@ -69,7 +74,7 @@ test('dials exactly the typed digits, whatever separates them', () => {
   });
   fc.assert(
     fc.property(parts, pairs => {
-      const { values } = parseWith({ number: pairs.flat().join('') });
+      const { values } = parseOverriddenForm({ number: pairs.flat().join('') });
       expect(buildDialString(values)).toBe(pairs.map(([d]) => d).join(''));
     }),
     { seed: 1 },
@@ -80,7 +85,7 @@ test('accepts only numbers that the API accepts', () => {
   const unit = fc.constantFrom(...'0123456789+()-. *#x,\n\u0660\uff15');
   fc.assert(
     fc.property(fc.string({ unit }), number => {
-      const { values } = parseWith({ number });
+      const { values } = parseOverriddenForm({ number });
       fc.pre(values !== null);
       expect(values.number.replace(/[ ()-]/g, '')).toMatch(/^\+?[0-9]{3,20}$/);
     }),

@@ -35,7 +35,7 @@ export const BloodLossSheet = ({ checklistId, onClose }: Props) => {
   const [volumeMl, setVolumeMl] = useState(0);
   const totalMl = sumBloodLoss(records);
 
-  const add = (addedMl: number) => {
+  const addVolume = (addedMl: number) => {
     dispatch(addBloodLoss(checklistId, addedMl));
     onClose();
   };
@@ -49,7 +49,7 @@ export const BloodLossSheet = ({ checklistId, onClose }: Props) => {
       }
       isLarge
       isDisabled={volumeMl === 0}
-      onPress={() => add(volumeMl)}
+      onPress={() => addVolume(volumeMl)}
     />
   );
   return (
@@ -62,7 +62,7 @@ export const BloodLossSheet = ({ checklistId, onClose }: Props) => {
               ignoresDoubleTap
               label={`+${formatVolume(quickMl)}`}
               variant="outlined"
-              onPress={() => add(quickMl)}
+              onPress={() => addVolume(quickMl)}
               style={styles.quickVolume}
             />
           ))}

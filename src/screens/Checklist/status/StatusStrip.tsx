@@ -40,7 +40,7 @@ export const StatusStrip = ({ checklistId, onSelectTimer }: Props) => {
     return null;
   }
 
-  const switchTo = (otherId: string) => {
+  const switchToChecklist = (otherId: string) => {
     if (dispatch(verifyPatient('touch'))) {
       navigation.navigate('Checklist', { checklistId: otherId }, { pop: true });
     }
@@ -67,7 +67,7 @@ export const StatusStrip = ({ checklistId, onSelectTimer }: Props) => {
             appearance="running"
             title={title}
             accessibilityLabel={`Switch to ${title}`}
-            onPress={() => switchTo(otherId)}
+            onPress={() => switchToChecklist(otherId)}
           >
             <ElapsedTime checklistId={otherId} variant="label" />
           </StatusChip>

@@ -20,7 +20,7 @@ import {
   recordCall,
   removeRecord,
 } from './recordThunks';
-import { endRun, escalateTo, resetRun } from './runThunks';
+import { endRun, escalateToChecklist, resetRun } from './runThunks';
 import {
   selectActiveEpisode,
   selectEarlierEpisodes,
@@ -35,7 +35,7 @@ const CHECKLISTS = [
   'neonatal-resuscitation',
 ].map(getChecklist);
 
-const pick = (values, index: number) => values[index % values.length];
+const pickValue = (values, index: number) => values[index % values.length];
 
 /** Each takes the state, a checklist and a random index, and returns an action, if one applies. */
 const UNDOABLE_STEPS = {
@@ -46,12 +46,12 @@ const UNDOABLE_STEPS = {
     ) && endRun(id),
   newPatient: () => startNewEpisode(),
   remove: (state, _, index) => {
-    const record = pick(selectRecords(state), index);
+    const record = pickValue(selectRecords(state), index);
     return record && removeRecord(record.id, 'Removed');
   },
   move: (state, _, index) => {
     const episode = selectActiveEpisode(state);
-    const entry = episode && pick(buildTimeline(episode), index);
+    const entry = episode && pickValue(buildTimeline(episode), index);
     return (
       entry &&
       moveTimeEarlier(
@@ -65,22 +65,25 @@ const UNDOABLE_STEPS = {
 const STEPS = {
   ...UNDOABLE_STEPS,
   check: (_, checklist, index) =>
-    checkItem(checklist.id, pick(listItems(checklist), index)),
+    checkItem(checklist.id, pickValue(listItems(checklist), index)),
   dose: (_, checklist, index) =>
-    checkItem(checklist.id, pick(checklist.sections[3].items, index % 3)),
+    checkItem(checklist.id, pickValue(checklist.sections[3].items, index % 3)),
   lab: (_, checklist, index) => {
-    const { id: itemId, labOptions } = pick(checklist.sections[2].items, index);
+    const { id: itemId, labOptions } = pickValue(
+      checklist.sections[2].items,
+      index,
+    );
     return addRecord(checklist.id, {
       kind: 'lab',
       itemId,
-      labValue: pick(labOptions, index),
+      labValue: pickValue(labOptions, index),
     });
   },
   call: () => recordCall('Blood Bank'),
-  escalate: (_, { id }) => escalateTo(id),
+  escalate: (_, { id }) => escalateToChecklist(id),
   reset: (_, { id }) => resetRun(id),
   resume: (state, _, index) => {
-    const episode = pick(selectEarlierEpisodes(state), index);
+    const episode = pickValue(selectEarlierEpisodes(state), index);
     return episode && resumeEpisode(episode.id);
   },
 };
@@ -154,7 +157,7 @@ beforeEach(() => {
 
 test('undo restores the previous state', () =>
   assertAfterAnySequence(-600, ({ store, undoableStep }) => {
-    store.dispatch(escalateTo(CHECKLISTS[undoableStep.checklist].id));
+    store.dispatch(escalateToChecklist(CHECKLISTS[undoableStep.checklist].id));
     store.dispatch(toastDismissed());
     const expected = listFacts(store.getState());
 

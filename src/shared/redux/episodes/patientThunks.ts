@@ -108,9 +108,9 @@ export const separatePatients =
 /** Returns the continuation when a checklist opened from Home joins an episode without the question. */
 export const prepareToOpenChecklist =
   (): AppThunk<Continuation | undefined> => (dispatch, getState) => {
-    const isCertain = dispatch(verifyPatient('open'));
+    const isPatientVerified = dispatch(verifyPatient('open'));
     const episode = selectActiveEpisode(getState());
-    return isCertain && episode
+    return isPatientVerified && episode
       ? { episodeId: episode.id, since: Date.now() }
       : undefined;
   };

@@ -36,7 +36,7 @@ export const resumeRun =
  * Starts or resumes the run in the active episode, and never asks about the
  * patient. Where the question was due, the episode is marked as unconfirmed.
  */
-export const escalateTo =
+export const escalateToChecklist =
   (checklistId: string): AppThunk =>
   (dispatch, getState) => {
     dispatch(removeExpiredRuns());

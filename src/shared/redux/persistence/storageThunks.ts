@@ -12,7 +12,7 @@ const getBackupKey = (key: string): string => `${key}.unreadable`;
 /** Keeps the slice's state as it is, and makes redux-persist write it. */
 const resumeWriting = (key: string) => ({ type: REHYDRATE, key });
 
-const readAgain =
+const retryRead =
   (format: StoredFormat<unknown, unknown>): AppThunk<Promise<void>> =>
   async (dispatch, getState, { storage }) => {
     const { key } = format;
@@ -38,7 +38,7 @@ export const retryStorage = (): AppThunk => (dispatch, getState) => {
     if (status === 'unwritable') {
       dispatch(resumeWriting(format.key));
     } else if (status === 'unreadable' || status === 'corrupt') {
-      dispatch(readAgain(format));
+      dispatch(retryRead(format));
     }
   }
 };
