@@ -147,10 +147,15 @@ describe('a 401', () => {
 });
 
 describe('sign-out', () => {
-  test('revokes the token and closes the socket', async () => {
+  test('revokes the token', async () => {
     const signOutSpy = jest.spyOn(services.api, 'signOut');
     await signOut();
     await expect(signOutSpy.mock.results[0].value).resolves.toBeUndefined();
+  });
+
+  test('closes the socket', async () => {
+    await signOut();
+
     expect(services.backend.getSubscriberCount()).toBe(0);
   });
 

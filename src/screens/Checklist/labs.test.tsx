@@ -19,9 +19,14 @@ beforeEach(async () => {
   await selectLabValue('Fibrinogen', CRITICAL_VALUE);
 });
 
-test('a value checks the row and starts the run', async () => {
+test('a value checks the row', async () => {
   await moveClock(MINUTE_MS);
   expect(getCheckbox('Fibrinogen. Done at 03:12')).toBeChecked();
+});
+
+test('a value starts the run', async () => {
+  await moveClock(MINUTE_MS);
+
   expect(screen.getByRole('timer')).toHaveTextContent('01:00');
 });
 

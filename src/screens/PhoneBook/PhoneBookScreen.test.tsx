@@ -125,6 +125,10 @@ describe('shared entries', () => {
     await pressButton('Delete B');
     expect(screen.getByText(/from every device/)).toBeOnTheScreen();
     expect(listServerLabels()).toEqual(['A', 'B', 'C']);
+  });
+
+  test('a confirmed deletion removes the entry', async () => {
+    await pressButton('Delete B');
     await pressButton('Delete for everyone');
     expect(listServerLabels()).toEqual(['A', 'C']);
     expect(listEditableLabels()).toEqual(['A', 'C']);
@@ -209,15 +213,26 @@ describe('rendering', () => {
     expect(screen.getAllByText(/^Unit/).length).toBeLessThan(20);
   });
 
-  test('a refresh renders only the rows that changed', async () => {
-    const renderText = jest.spyOn(entryText, 'EntryText');
-    const services = await renderSignedIn([{}, ...createEntries(3)]);
-    renderText.mockClear();
+  describe('a refresh', () => {
+    let renderText;
+    let services;
 
-    await pullToRefresh();
-    expect(renderText).not.toHaveBeenCalled();
+    beforeEach(async () => {
+      renderText = jest.spyOn(entryText, 'EntryText');
+      services = await renderSignedIn([{}, ...createEntries(3)]);
+      renderText.mockClear();
+    });
 
-    await editOnServer(services, { number: '555 0199' });
-    expect(renderText).toHaveBeenCalledTimes(1);
+    test('renders no row when nothing changed', async () => {
+      await pullToRefresh();
+
+      expect(renderText).not.toHaveBeenCalled();
+    });
+
+    test('renders only the row that changed', async () => {
+      await editOnServer(services, { number: '555 0199' });
+
+      expect(renderText).toHaveBeenCalledTimes(1);
+    });
   });
 });

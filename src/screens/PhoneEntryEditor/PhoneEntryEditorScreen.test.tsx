@@ -44,6 +44,9 @@ describe('a new entry, signed out', () => {
   test('notes that six digits or fewer may need a hospital phone', () => {
     fillFields({ Number: '50-0111' });
     expect(screen.getByText(/only from a hospital phone/)).toBeOnTheScreen();
+  });
+
+  test('has no such note for seven digits', () => {
     fillFields({ Number: '555-0111' });
     expect(screen.queryByText(/only from a hospital phone/)).toBeNull();
   });
@@ -53,11 +56,15 @@ describe('a new entry, signed out', () => {
     expect(screen.queryByLabelText('Number')).toBeNull();
   });
 
-  test('asks before it discards a change', async () => {
+  test('keeps a change after "Keep editing"', async () => {
     fillFields({ Number: '555' });
     await pressButton('Back');
     await pressButton('Keep editing');
     expect(getNumberField()).toHaveDisplayValue('555');
+  });
+
+  test('closes after "Discard"', async () => {
+    fillFields({ Number: '555' });
 
     await pressButton('Back');
     await pressButton('Discard');

@@ -19,8 +19,11 @@ test('copies a citation', async () => {
   );
 });
 
-test('names the bundle and the content version', () => {
+test('names the bundle', () => {
   expect(screen.getByText(bundle.title)).toBeOnTheScreen();
+});
+
+test('names the content version', () => {
   expect(
     screen.getByText(`Content version ${CONTENT_VERSION}`),
   ).toBeOnTheScreen();

@@ -28,9 +28,14 @@ beforeEach(async () => {
   services = await renderSignedIn();
 });
 
-test('shows the content version and the institution', async () => {
+test('shows the content version', async () => {
   await openSettings();
   expect(screen.getByText(CONTENT_VERSION)).toBeOnTheScreen();
+});
+
+test('shows the institution', async () => {
+  await openSettings();
+
   expect(screen.getByText(TEST_INSTITUTION_NAME)).toBeOnTheScreen();
 });
 

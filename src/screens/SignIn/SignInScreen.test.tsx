@@ -45,11 +45,18 @@ test('a timeout shows a retry note and keeps the form', async () => {
   );
 });
 
-test('a keychain failure is reported, and the token is revoked', async () => {
-  const signOutSpy = jest.spyOn(services.api, 'signOut');
+test('a keychain failure is reported', async () => {
   services.tokenStore.writeToken.mockRejectedValue(new Error('locked'));
   await signIn();
   expect(screen.getByText(/secure storage is unavailable/)).toBeOnTheScreen();
+});
+
+test('a token that the keychain did not store is revoked', async () => {
+  const signOutSpy = jest.spyOn(services.api, 'signOut');
+  services.tokenStore.writeToken.mockRejectedValue(new Error('locked'));
+
+  await signIn();
+
   expect(signOutSpy).toHaveBeenCalledTimes(1);
 });
 
