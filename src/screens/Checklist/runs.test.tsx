@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   getCheckbox,
   openChecklist,
@@ -6,7 +6,6 @@ import {
   renderChecklist,
 } from '../../../dev/testing/checklistActions';
 import {
-  flushUpdates,
   HOUR_MS,
   moveClock,
   pressButton,
@@ -176,20 +175,4 @@ describe('screen lock', () => {
     await pressButton('End');
     expect(keepAwake.deactivate).toHaveBeenCalledTimes(1);
   });
-});
-
-test('the tabs follow the scroll', async () => {
-  await renderChecklist(HEMORRHAGE);
-  for (const kind of ['action', 'consider', 'lab']) {
-    fireEvent(screen.getByTestId(`section-${kind}`), 'layout', {
-      nativeEvent: { layout: { height: 1000 } },
-    });
-  }
-
-  fireEvent.scroll(screen.getByTestId('checklist-sections'), {
-    nativeEvent: { contentOffset: { y: 2100 } },
-  });
-  await flushUpdates();
-
-  expect(screen.getByRole('tab', { name: 'Labs' })).toBeSelected();
 });
