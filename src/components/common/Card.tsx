@@ -4,12 +4,12 @@ import { radii } from '../../styles/spacing';
 import { createThemedStyles } from '../../styles/theme';
 
 interface Props {
-  /** For a card on a sheet, which is white too. */
+  /** For a card on a sheet, which has the same surface color. */
   isOutlined?: boolean;
   children: ReactNode;
 }
 
-/** A white card that draws a divider between its children. */
+/** A surface that draws a divider between its children. */
 export const Card = ({ isOutlined, children }: Props) => {
   const styles = useStyles();
   return (

@@ -16,7 +16,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** The frame of every screen: safe areas, keyboard avoidance, storage notice and toast. */
+/** The frame of a screen: safe areas, keyboard avoidance, storage notice and toast. */
 export const Screen = ({
   header,
   hasHeaderDivider = true,

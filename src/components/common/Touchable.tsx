@@ -13,7 +13,7 @@ interface Props
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a glove-sized target that shows when it is pressed. */
+/** A Pressable with the minimum target size, a pressed state and double-tap handling. */
 export const Touchable = ({
   style,
   onPress,

@@ -6,7 +6,7 @@ const DOUBLE_TAP_RADIUS = 24;
 let previousPress = { time: 0, x: NaN, y: NaN };
 
 /**
- * Notes a press, and returns true when it came right after the previous one and
+ * Records a press, and returns true when it came right after the previous one and
  * at the same point. The first tap can open a sheet or shift a row, so the
  * second can land on any control. A press without coordinates, such as a
  * screen reader's, is never a double tap.

@@ -21,7 +21,7 @@ interface Props extends ItemSheetContent {
   onClose: () => void;
 }
 
-/** Brings a few rows to the thumb: the doses of an action, or the items that answer a timer. */
+/** Shows a few rows in a sheet: the doses of an action, or the items that answer a timer. */
 export const ItemSheet = ({
   title,
   detail,

@@ -13,7 +13,7 @@ interface EpisodeOverlay<Subject> {
 
 /**
  * The state of a sheet, menu or dialog that shows the active episode. It opens
- * only when the patient is certain, and closes when the patient question opens.
+ * only when `verifyPatient` passes, and closes when the patient question opens.
  */
 export const useEpisodeOverlay = <Subject = true>(
   trigger: QuestionTrigger,

@@ -72,7 +72,7 @@ export const setAsideUnreadableData =
     }
   };
 
-/** Removes the backups of `keys`, and gives up on their data if it was never read. */
+/** Removes the backups of `keys`, and overwrites their data if it was never read. */
 export const discardUnreadableData =
   (keys: string[]): AppThunk<Promise<void>> =>
   async (dispatch, getState, { storage }) => {

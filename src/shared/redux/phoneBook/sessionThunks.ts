@@ -24,7 +24,7 @@ const throwKeychainError = (): never => {
   throw new ApiError({ kind: 'keychain' });
 };
 
-/** Removes the token and the cache that no session owns. Runs at each launch, which retries a failure. */
+/** Removes the token and the cache that no session owns. Each launch without a session runs it again, which retries a failure. */
 export const discardSessionData =
   (): AppThunk =>
   (dispatch, _getState, { tokenStore }) => {
