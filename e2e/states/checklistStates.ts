@@ -30,7 +30,7 @@ const recordHemorrhage = async (device: Device) => {
   await tapCheckbox(device, 'Massage the fundus');
   await device.tapButtons('Add blood loss', '+500 mL');
   await giveCarboprost(device);
-  await device.tapButtons('Back to the checklist');
+  await device.tapButtons('Close');
   await device.page.clock.fastForward('05:00');
   await selectCriticalLab(device);
   await tapTab(device, 'Action Items');
