@@ -1,4 +1,9 @@
-import { buildTimeline } from '../../shared/episode/timeline';
+import type { Episode } from '../../shared/episode/model';
+import { listRecordsSince } from '../../shared/episode/split';
+import {
+  buildTimeline,
+  type TimelineEntry,
+} from '../../shared/episode/timeline';
 import {
   moveToNewEpisode,
   startNewEpisode,
@@ -17,13 +22,18 @@ interface Props {
   onClose: () => void;
 }
 
+const listEntriesSince = (episode: Episode, since: number): TimelineEntry[] => {
+  const recordIds = listRecordsSince(episode, since).map(record => record.id);
+  return buildTimeline(episode).filter(({ target }) =>
+    recordIds.includes(target.id),
+  );
+};
+
 /** Asks which patient the records made since `since` belong to. Only the user can know. */
 export const RecordOwnerSheet = ({ since, onClose }: Props) => {
   const dispatch = useAppDispatch();
   const episode = useAppSelector(selectActiveEpisode);
-  const entries = (episode ? buildTimeline(episode) : []).filter(
-    ({ target, time }) => target.field === 'recordedAt' && time >= since,
-  );
+  const entries = episode ? listEntriesSince(episode, since) : [];
   const answerProps = {
     variant: 'outlined',
     isLarge: true,

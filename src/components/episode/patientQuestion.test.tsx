@@ -212,6 +212,18 @@ describe('an escalation from a screen left open for six hours', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('01:00');
   });
 
+  test('a dose moved to before the escalation still goes with the new patient', async () => {
+    await pressCheckbox(EPINEPHRINE);
+    await pressButton('Timeline');
+    await pressButton(/^09:12:00, Epinephrine/);
+    await pressButton('1 min earlier');
+    await pressButton('Save time');
+    await pressButton('Different patient');
+    await pressButton('New patient: move to the new event');
+    expect(screen.getByText(/^Epinephrine/)).toBeOnTheScreen();
+    expect(screen.queryByText(/Magnesium/)).toBeNull();
+  });
+
   describe('"Different patient" after a dose', () => {
     beforeEach(async () => {
       await pressCheckbox(EPINEPHRINE);

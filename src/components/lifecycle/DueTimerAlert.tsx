@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
+import { removeDuplicateTimers } from '../../shared/episode/timerDisplay';
 import { selectActiveTimers } from '../../shared/redux/episodes/selectors';
 import { useAppSelector } from '../../shared/redux/hooks';
 
@@ -11,7 +12,7 @@ export const DueTimerAlert = () => {
 
   useEffect(() => {
     const now = Date.now();
-    const timeoutIds = timers
+    const timeoutIds = removeDuplicateTimers(timers)
       .filter(({ dueAt }) => dueAt > now)
       .map(({ timer, dueAt }) =>
         setTimeout(() => {

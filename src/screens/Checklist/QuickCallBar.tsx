@@ -73,9 +73,11 @@ export const QuickCallBar = ({ checklist, isInSideRail }: Props) => {
             style={[
               styles.tile,
               isInSideRail ? styles.railTile : styles.rowTile,
-              isGrid
-                ? styles.gridTile
-                : { minWidth: getMinimumTileWidth(label, fontScale) },
+              isGrid && styles.gridTile,
+              !isGrid &&
+                !isInSideRail && {
+                  minWidth: getMinimumTileWidth(label, fontScale),
+                },
             ]}
           >
             {!isGrid && <Icon name={CATEGORY_ICONS[category]} size={22} />}

@@ -7,6 +7,8 @@ const runSchema = v.object({
   id: v.string(),
   checklistId: v.string(),
   startedAt: timeSchema,
+  /** The first `startedAt`, present while the user has moved it. */
+  movedFrom: v.optional(timeSchema),
   endedAt: v.nullable(timeSchema),
   updatedAt: timeSchema,
 });
@@ -15,6 +17,8 @@ const recordEntries = {
   id: v.string(),
   checklistId: v.string(),
   recordedAt: timeSchema,
+  /** The first `recordedAt`, present while the user has moved it. */
+  movedFrom: v.optional(timeSchema),
 };
 
 const recordSchema = v.variant('kind', [

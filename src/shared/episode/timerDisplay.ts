@@ -6,7 +6,7 @@ export const countDueTimers = (timers: ActiveTimer[], now: number): number =>
   timers.filter(({ dueAt }) => dueAt <= now).length;
 
 /** Two checklists can time the same thing; the first entry stands for both. */
-const removeDuplicates = (timers: ActiveTimer[]): ActiveTimer[] =>
+export const removeDuplicateTimers = (timers: ActiveTimer[]): ActiveTimer[] =>
   timers.filter(
     ({ timer, dueAt }, index) =>
       index ===
@@ -28,7 +28,7 @@ export const listVisibleTimers = (
     entry.checklistId === checklistId;
   const due = timers.slice(0, dueCount);
   return {
-    due: removeDuplicates([
+    due: removeDuplicateTimers([
       ...due.filter(isOwn),
       ...due.filter(entry => !isOwn(entry)),
     ]),

@@ -111,7 +111,11 @@ const shareDeadline = (
   }
   const dueTimes = timers
     .filter(
-      other => other.timer.label === entry.timer.label && isOneTime(other),
+      other =>
+        other.timer.label === entry.timer.label &&
+        isOneTime(other) &&
+        getChecklist(other.checklistId).patientType ===
+          getChecklist(entry.checklistId).patientType,
     )
     .map(other => other.dueAt);
   return { ...entry, dueAt: Math.min(...dueTimes) };

@@ -35,7 +35,9 @@ export const MedicationRow = memo(
       shallowEqual,
     );
     const relatedDoses = listDoses(relatedRecords);
-    const firstDose = relatedDoses.find(dose => isSameRegimen(item, dose.item));
+    const lastDose = relatedDoses
+      .filter(dose => isSameRegimen(item, dose.item))
+      .at(-1);
     const { drug, dose, route, interval, maximumDoseText, caution } =
       item.medication;
 
@@ -44,15 +46,15 @@ export const MedicationRow = memo(
         <Touchable
           role="checkbox"
           ignoresDoubleTap
-          aria-checked={firstDose !== undefined}
+          aria-checked={lastDose !== undefined}
           aria-label={[
             describeMedication(item),
             item.text,
             interval,
             maximumDoseText,
             caution,
-            firstDose &&
-              `Given at ${formatClockTime(firstDose.record.recordedAt)}`,
+            lastDose &&
+              `Last given at ${formatClockTime(lastDose.record.recordedAt)}`,
           ]
             .filter(Boolean)
             .join('. ')}
@@ -60,13 +62,13 @@ export const MedicationRow = memo(
           style={[rowStyles.target, styles.target]}
         >
           <View style={[rowStyles.line, styles.line]}>
-            <CheckboxMark isChecked={firstDose !== undefined} />
+            <CheckboxMark isChecked={lastDose !== undefined} />
             <View style={layoutStyles.fill}>
               <View style={[layoutStyles.row, styles.line]}>
                 <AppText variant="rowTitle" style={layoutStyles.fill}>
                   {keepUnitsAttached(drug)}
                 </AppText>
-                <TimeChip time={firstDose?.record.recordedAt} />
+                <TimeChip time={lastDose?.record.recordedAt} />
               </View>
               <AppText variant="label" color="textSecondary">
                 {item.text}

@@ -40,6 +40,9 @@ const setRunEnd = (
   }
 };
 
+const getMovedFrom = (firstTime: number, time: number): number | undefined =>
+  time === firstTime ? undefined : firstTime;
+
 const moveRecord = (
   episode: Episode,
   record: EpisodeRecord,
@@ -49,7 +52,11 @@ const moveRecord = (
   const records = episode.records.filter(other => other.id !== record.id);
   const laterIndex = records.findIndex(other => other.recordedAt > time);
   const sortedIndex = laterIndex === -1 ? records.length : laterIndex;
-  records.splice(index ?? sortedIndex, 0, { ...record, recordedAt: time });
+  records.splice(index ?? sortedIndex, 0, {
+    ...record,
+    recordedAt: time,
+    movedFrom: getMovedFrom(record.movedFrom ?? record.recordedAt, time),
+  });
   episode.records = records;
 };
 
@@ -138,6 +145,9 @@ export const episodesSlice = createSlice({
         moveRecord(activeEpisode, record, time, index);
         markChanged(activeEpisode, record.checklistId, now);
       } else if (activeEpisode && run && target.field !== 'recordedAt') {
+        if (target.field === 'startedAt') {
+          run.movedFrom = getMovedFrom(run.movedFrom ?? run.startedAt, time);
+        }
         run[target.field] = time;
         markChanged(activeEpisode, run.checklistId, now);
       }
