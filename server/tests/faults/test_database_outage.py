@@ -68,10 +68,11 @@ def test_connections_that_ended_while_idle_are_replaced(client, database):
 
 
 def post_and_interrupt(client, database, path, body, table_name):
-    """End the request's database connection while it waits for `table_name`."""
+    """End the request's database connection while it waits to insert into `table_name`."""
     with ThreadPoolExecutor() as executor, database.hold_locks(f"LOCK TABLE {table_name}"):
         pending = executor.submit(client.post, path, json=body)
-        [blocked_pid] = wait_until(database.find_blocked_pids)
+        # The server's check of its sockets' sessions can wait for the same lock.
+        [blocked_pid] = wait_until(database.find_blocked_insert_pids)
         database.execute("SELECT pg_terminate_backend(%s)", blocked_pid)
         return pending.result()
 

@@ -74,6 +74,9 @@ class TemporaryDatabase:
     def find_blocked_pids(self) -> list[int]:
         return self._find_pids("wait_event_type = 'Lock'")
 
+    def find_blocked_insert_pids(self) -> list[int]:
+        return self._find_pids("wait_event_type = 'Lock' AND starts_with(query, 'INSERT')")
+
     def _find_pids(self, condition: str) -> list[int]:
         statement = f"SELECT pid FROM pg_stat_activity WHERE datname = %s AND {condition}"
         return [pid for (pid,) in MAINTENANCE_DATABASE.execute(statement, self.name)]
