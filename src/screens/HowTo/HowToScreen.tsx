@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef } from 'react';
+import { useRef } from 'react';
 import {
   AccessibilityInfo,
   StyleSheet,
@@ -20,8 +20,6 @@ export const HowToScreen = () => {
   const scrollViewRef = useRef<ScrollView>(null);
   const listRef = useRef<View>(null);
   const sectionsRef = useRef<Record<string, View | null>>({});
-  // The contents fill the first screen, so opening it does not wait for the sections.
-  const showsSections = useDeferredValue(true, false);
 
   const scrollToOffset = (y: number) =>
     scrollViewRef.current?.scrollTo({ y, animated: false });
@@ -50,19 +48,18 @@ export const HowToScreen = () => {
       <ScrollContent ref={scrollViewRef}>
         <View ref={listRef} collapsable={false} style={styles.list}>
           <Contents groups={TOPIC_GROUPS} onSelect={jumpToSection} />
-          {showsSections &&
-            topics.map(topic => (
-              <View
-                key={topic.title}
-                ref={section => {
-                  sectionsRef.current[topic.title] = section;
-                }}
-                collapsable={false}
-                testID={`topic-${topic.title}`}
-              >
-                <TopicSection topic={topic} />
-              </View>
-            ))}
+          {topics.map(topic => (
+            <View
+              key={topic.title}
+              ref={section => {
+                sectionsRef.current[topic.title] = section;
+              }}
+              collapsable={false}
+              testID={`topic-${topic.title}`}
+            >
+              <TopicSection topic={topic} />
+            </View>
+          ))}
         </View>
       </ScrollContent>
     </Screen>
